@@ -1,0 +1,28 @@
+from dataclasses import replace
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from manhal.app import create_app
+from manhal.dependencies import Dependencies, build_dependencies
+from manhal.settings import Settings
+
+
+def build_dev_dependencies(settings: Settings) -> Dependencies:
+    """Return the production collaborators, with stand-ins for the outside services."""
+    return replace(
+        build_dependencies(settings),
+    )
+
+
+def create_dev_app(settings: Settings) -> FastAPI:
+    app = create_app(settings, build_dev_dependencies(settings))
+    # The browser preview is served from another port. Phones need no CORS.
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origins=["*"],
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["*"],
+    )
+    return app

@@ -1,0 +1,57 @@
+from collections.abc import AsyncIterator
+from contextlib import AsyncExitStack, asynccontextmanager
+
+from fastapi import APIRouter, FastAPI
+
+from manhal.auth.router import router as auth_router
+from manhal.daily.router import router as daily_router
+from manhal.dependencies import Dependencies
+from manhal.health import router as health_router
+from manhal.http.body_limit import BodyLimitMiddleware
+from manhal.http.error_handlers import ERROR_RESPONSES, add_error_handlers
+from manhal.http.operation_ids import build_operation_id
+from manhal.http.request_log import RequestLogMiddleware
+from manhal.settings import Settings
+
+MEBIBYTE = 1024 * 1024
+
+ROUTERS: list[APIRouter] = [
+    auth_router,
+    daily_router,
+    health_router,
+]
+
+
+def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
+    @asynccontextmanager
+    async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
+        async with AsyncExitStack() as stack:
+            stack.push_async_callback(dependencies.database.close)
+            yield
+
+    app = create_routed_app()
+    app.router.lifespan_context = manage_resources
+    app.state.settings = settings
+    app.state.dependencies = dependencies
+    add_error_handlers(app)
+    app.add_middleware(
+        BodyLimitMiddleware, default_limit=MEBIBYTE, limits_by_path={"/reports": 5 * MEBIBYTE}
+    )
+    app.add_middleware(RequestLogMiddleware)
+    return app
+
+
+def create_routed_app() -> FastAPI:
+    """Return the routes alone, which is all that the OpenAPI document needs."""
+    app = FastAPI(
+        title="Manhal API",
+        version="1.0.0",
+        responses=ERROR_RESPONSES,
+        generate_unique_id_function=build_operation_id,
+        # The interactive documentation pages load scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,59 @@
+"""The application's collaborators, and how routes receive them."""
+
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+from typing import Annotated, cast
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from manhal.corpus.corpus import Corpus
+from manhal.database.engine import Database
+from manhal.http.rate_limiter import RateLimiter
+from manhal.settings import Settings
+
+
+@dataclass(frozen=True, kw_only=True)
+class Dependencies:
+    """The dev entry point and the tests substitute members with `dataclasses.replace`."""
+
+    corpus: Corpus
+    database: Database
+    rate_limiter: RateLimiter
+
+
+def build_dependencies(settings: Settings) -> Dependencies:
+    corpus = Corpus(settings.corpus.directory)
+    database = Database(settings.database)
+    return Dependencies(
+        corpus=corpus,
+        database=database,
+        rate_limiter=RateLimiter(settings.rate_limit.storage_url),
+    )
+
+
+# The getters are coroutines because FastAPI runs a plain function in its thread pool.
+async def get_settings(connection: HTTPConnection) -> Settings:
+    return cast(Settings, connection.app.state.settings)
+
+
+async def get_dependencies(connection: HTTPConnection) -> Dependencies:
+    return cast(Dependencies, connection.app.state.dependencies)
+
+
+AppSettings = Annotated[Settings, Depends(get_settings)]
+AppDependencies = Annotated[Dependencies, Depends(get_dependencies)]
+
+
+async def begin_request_session(dependencies: AppDependencies) -> AsyncIterator[AsyncSession]:
+    async with dependencies.database.begin() as session:
+        yield session
+
+
+RequestSession = Annotated[AsyncSession, Depends(begin_request_session, scope="function")]
+"""One transaction, committed before the response is sent.
+
+A route that waits on another server or streams must not hold a pooled connection meanwhile, so
+it opens short transactions with `Database.begin` instead.
+"""

@@ -1,0 +1,16 @@
+from dataclasses import dataclass, field
+
+from manhal.auth.settings import AuthSettings
+from manhal.corpus.settings import CorpusSettings
+from manhal.database.settings import DatabaseSettings
+from manhal.http.settings import RateLimitSettings
+
+
+@dataclass(frozen=True, kw_only=True)
+class Settings:
+    """The settings of each domain. An omitted group is read from the environment."""
+
+    auth: AuthSettings = field(default_factory=AuthSettings)
+    corpus: CorpusSettings = field(default_factory=CorpusSettings)
+    database: DatabaseSettings = field(default_factory=DatabaseSettings)
+    rate_limit: RateLimitSettings = field(default_factory=RateLimitSettings)

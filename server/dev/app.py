@@ -3,6 +3,7 @@ from dataclasses import replace
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.usage import router as usage_router
 from manhal.app import create_app
 from manhal.dependencies import Dependencies, build_dependencies
 from manhal.settings import Settings
@@ -17,6 +18,7 @@ def build_dev_dependencies(settings: Settings) -> Dependencies:
 
 def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, build_dev_dependencies(settings))
+    app.include_router(usage_router)
     # The browser preview is served from another port. Phones need no CORS.
     app.add_middleware(
         CORSMiddleware,

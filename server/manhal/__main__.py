@@ -8,7 +8,12 @@ from pydantic import ValidationError
 
 from manhal.database.migration import upgrade_database
 from manhal.database.settings import DatabaseSettings
+from manhal.dependencies import build_dependencies
 from manhal.http.error_handlers import describe_problems
+from manhal.jobs.job import JobContext
+from manhal.jobs.registry import JOBS
+from manhal.jobs.worker import run_worker
+from manhal.logs import configure_logging
 from manhal.settings import Settings
 
 
@@ -30,6 +35,12 @@ def serve_api(arguments: argparse.Namespace) -> None:
     )
 
 
+def run_jobs(arguments: argparse.Namespace) -> None:
+    configure_logging()
+    settings = Settings()
+    run_worker(JobContext(settings, build_dependencies(settings)), JOBS, arguments.schedule_file)
+
+
 def build_parser() -> argparse.ArgumentParser:
     parser = argparse.ArgumentParser(prog="manhal")
     commands = parser.add_subparsers(required=True)
@@ -40,6 +51,11 @@ def build_parser() -> argparse.ArgumentParser:
     serve.add_argument("--port", type=int, default=8000)
     serve.add_argument("--workers", type=int, default=1, help="number of processes")
     serve.set_defaults(run=serve_api)
+    worker = commands.add_parser("worker", help="run background jobs")
+    worker.add_argument(
+        "--schedule-file", help="also schedule periodic jobs, with state in this file (one worker)"
+    )
+    worker.set_defaults(run=run_jobs)
     return parser
 
 

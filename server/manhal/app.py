@@ -11,6 +11,7 @@ from manhal.http.body_limit import BodyLimitMiddleware
 from manhal.http.error_handlers import ERROR_RESPONSES, add_error_handlers
 from manhal.http.operation_ids import build_operation_id
 from manhal.http.request_log import RequestLogMiddleware
+from manhal.quota.router import router as quota_router
 from manhal.settings import Settings
 
 MEBIBYTE = 1024 * 1024
@@ -19,6 +20,7 @@ ROUTERS: list[APIRouter] = [
     auth_router,
     daily_router,
     health_router,
+    quota_router,
 ]
 
 

@@ -11,6 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from manhal.corpus.corpus import Corpus
 from manhal.database.engine import Database
 from manhal.http.rate_limiter import RateLimiter
+from manhal.jobs.broker import create_celery_app
+from manhal.jobs.queue import JobQueue
 from manhal.settings import Settings
 
 
@@ -20,6 +22,7 @@ class Dependencies:
 
     corpus: Corpus
     database: Database
+    job_queue: JobQueue
     rate_limiter: RateLimiter
 
 
@@ -29,6 +32,7 @@ def build_dependencies(settings: Settings) -> Dependencies:
     return Dependencies(
         corpus=corpus,
         database=database,
+        job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),
         rate_limiter=RateLimiter(settings.rate_limit.storage_url),
     )
 

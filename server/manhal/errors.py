@@ -13,12 +13,15 @@ class ErrorCode(StrEnum):
     BODY_TOO_LARGE = "body_too_large"
     GENERATION_FAILED = "generation_failed"
     INTERNAL_ERROR = "internal_error"
+    INVALID_RECEIPT = "invalid_receipt"
     INVALID_REQUEST = "invalid_request"
     METHOD_NOT_ALLOWED = "method_not_allowed"
     NOT_FOUND = "not_found"
     QUOTA_EXCEEDED = "quota_exceeded"
     RATE_LIMITED = "rate_limited"
     SERVICE_UNAVAILABLE = "service_unavailable"
+    STORE_NOT_CONFIGURED = "store_not_configured"
+    STORE_UNAVAILABLE = "store_unavailable"
     UNAUTHORIZED = "unauthorized"
 
 

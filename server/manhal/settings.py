@@ -4,6 +4,7 @@ from manhal.auth.settings import AuthSettings
 from manhal.corpus.settings import CorpusSettings
 from manhal.database.settings import DatabaseSettings
 from manhal.http.settings import RateLimitSettings
+from manhal.jobs.settings import JobSettings
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -13,4 +14,5 @@ class Settings:
     auth: AuthSettings = field(default_factory=AuthSettings)
     corpus: CorpusSettings = field(default_factory=CorpusSettings)
     database: DatabaseSettings = field(default_factory=DatabaseSettings)
+    jobs: JobSettings = field(default_factory=JobSettings)
     rate_limit: RateLimitSettings = field(default_factory=RateLimitSettings)

@@ -1,0 +1,6 @@
+from manhal.jobs.cleanup import PURGE_MESSAGES_JOB
+from manhal.jobs.job import Job
+
+JOBS: list[Job] = [
+    PURGE_MESSAGES_JOB,
+]

@@ -1,0 +1,94 @@
+"""How a domain spends an AI call.
+
+    async with await reserve_ai_call(database, user.id, zone) as reservation:
+        result = await generate()
+        await reservation.confirm()
+
+Leaving the block without confirming releases the call. A streaming route reserves in a dependency
+that yields inside this block, so that the 429 precedes the response, and confirms at the first
+token. No database connection is held between the steps.
+"""
+
+from dataclasses import replace
+from datetime import UTC, datetime, timedelta
+from typing import Self
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+import anyio
+import structlog
+from sqlalchemy.exc import SQLAlchemyError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from manhal.database.engine import Database
+from manhal.quota.errors import QuotaExceededError
+from manhal.quota.models import QuotaReservation
+from manhal.quota.repository import (
+    count_reservations,
+    delete_reservation,
+    load_day,
+    lock_current_day,
+    save_day,
+)
+from manhal.quota.service import describe_usage
+
+# Must exceed the generation timeout. It bounds how long a killed process blocks a call.
+RESERVATION_LIFETIME = timedelta(minutes=3)
+
+logger = structlog.get_logger()
+
+
+class Reservation:
+    """Only the first confirmation or release has an effect."""
+
+    def __init__(self, database: Database, user_id: UUID, reservation_id: UUID) -> None:
+        self._database = database
+        self._user_id = user_id
+        self._id = reservation_id
+        self._is_settled = False
+
+    async def confirm(self) -> None:
+        """Charge the call, even if the client disconnects meanwhile."""
+        if self._is_settled:
+            return
+        with anyio.CancelScope(shield=True):
+            async with self._database.begin() as session:
+                await self.confirm_in_transaction(session)
+            self._is_settled = True
+
+    async def confirm_in_transaction(self, session: AsyncSession) -> None:
+        """Charge the call only if `session` commits, such as together with the saved result."""
+        day = await load_day(session, self._user_id, lock=True)
+        if day is not None and await delete_reservation(session, self._id):
+            await save_day(session, self._user_id, replace(day, ai_calls=day.ai_calls + 1))
+
+    async def release(self) -> None:
+        if self._is_settled:
+            return
+        with anyio.CancelScope(shield=True):
+            try:
+                async with self._database.begin() as session:
+                    await delete_reservation(session, self._id)
+            except SQLAlchemyError as error:
+                # The reservation expires uncharged, and the caller's own error stays visible.
+                logger.warning("reservation_release_failed", exc_info=error)
+            self._is_settled = True
+
+    async def __aenter__(self) -> Self:
+        return self
+
+    async def __aexit__(self, *_exception_info: object) -> None:
+        await self.release()
+
+
+async def reserve_ai_call(database: Database, user_id: UUID, zone: ZoneInfo) -> Reservation:
+    """Reserve one of today's calls, or raise `QuotaExceededError`."""
+    now = datetime.now(UTC)
+    async with database.begin() as session:
+        day = await lock_current_day(session, user_id, zone, now)
+        usage = await describe_usage(session, user_id, day, now)
+        if day.ai_calls + await count_reservations(session, user_id, now) >= usage.daily_limit:
+            raise QuotaExceededError(usage)
+        row = QuotaReservation(user_id=user_id, expires_at=now + RESERVATION_LIFETIME)
+        session.add(row)
+    return Reservation(database, user_id, row.id)

@@ -1,0 +1,27 @@
+"""Carries a day's usage between accounts, so that changing account earns no calls."""
+
+from dataclasses import replace
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from manhal.quota.day import QuotaDay, merge_days
+from manhal.quota.repository import count_reservations, load_day, lock_day, save_day
+
+
+async def export_day(session: AsyncSession, user_id: UUID, now: datetime) -> QuotaDay | None:
+    """Lock and return the user's day, with calls in progress counted as used."""
+    day = await load_day(session, user_id, lock=True)
+    if day is None:
+        return None
+    return replace(day, ai_calls=day.ai_calls + await count_reservations(session, user_id, now))
+
+
+async def import_day(
+    session: AsyncSession, user_id: UUID, carried_day: QuotaDay | None, now: datetime
+) -> None:
+    if carried_day is None or carried_day.resets_at <= now:
+        return
+    own_day = await lock_day(session, user_id, carried_day)
+    await save_day(session, user_id, merge_days(own_day, carried_day, now))

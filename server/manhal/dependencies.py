@@ -10,6 +10,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.corpus.corpus import Corpus
 from manhal.database.engine import Database
+from manhal.generation.factory import build_generator
+from manhal.generation.generator import GuidanceGenerator
 from manhal.http.rate_limiter import RateLimiter
 from manhal.jobs.broker import create_celery_app
 from manhal.jobs.queue import JobQueue
@@ -23,6 +25,7 @@ class Dependencies:
     corpus: Corpus
     database: Database
     job_queue: JobQueue
+    generator: GuidanceGenerator
     rate_limiter: RateLimiter
 
 
@@ -33,6 +36,7 @@ def build_dependencies(settings: Settings) -> Dependencies:
         corpus=corpus,
         database=database,
         job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),
+        generator=build_generator(settings.llm, corpus),
         rate_limiter=RateLimiter(settings.rate_limit.storage_url),
     )
 

@@ -3,6 +3,7 @@ from dataclasses import dataclass, field
 from manhal.auth.settings import AuthSettings
 from manhal.corpus.settings import CorpusSettings
 from manhal.database.settings import DatabaseSettings
+from manhal.generation.settings import LlmSettings
 from manhal.http.settings import RateLimitSettings
 from manhal.jobs.settings import JobSettings
 
@@ -15,4 +16,5 @@ class Settings:
     corpus: CorpusSettings = field(default_factory=CorpusSettings)
     database: DatabaseSettings = field(default_factory=DatabaseSettings)
     jobs: JobSettings = field(default_factory=JobSettings)
+    llm: LlmSettings = field(default_factory=LlmSettings)
     rate_limit: RateLimitSettings = field(default_factory=RateLimitSettings)

@@ -14,8 +14,10 @@ from manhal.corpus.corpus import Corpus
 from manhal.corpus.settings import CorpusSettings
 from manhal.database.base import load_metadata
 from manhal.dependencies import build_dependencies
+from manhal.generation.settings import LlmSettings
 from manhal.settings import Settings
 from tests.clients import create_client, sign_in_as_guest
+from tests.generation.model_server import run_model_server
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
@@ -38,6 +40,7 @@ def base_settings(database_settings):
         auth=AuthSettings(jwt_secret="test-secret-of-at-least-32-characters"),
         corpus=CorpusSettings(directory=CORPUS_DIRECTORY),
         database=database_settings,
+        llm=LlmSettings(base_url=None, model=None),
         rate_limit=LIFTED_RATE_LIMITS,
     )
 
@@ -91,3 +94,9 @@ async def client(app, guest):
     """A client that sends the token of `guest`."""
     async with create_client(app, guest.headers) as client:
         yield client
+
+
+@pytest.fixture
+async def model_server():
+    async with run_model_server() as model_server:
+        yield model_server

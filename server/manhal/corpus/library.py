@@ -1,6 +1,8 @@
 """The content library in `corpus/content/`. Each file is read on first use."""
 
+from collections import Counter
 from functools import cached_property
+from itertools import permutations
 from pathlib import Path
 
 from manhal.corpus.identifiers import Topic
@@ -43,6 +45,21 @@ class Library:
     @cached_property
     def profile_situations(self) -> ProfileSituations:
         return read_json_file(self.directory / "profile-situations.json", ProfileSituations)
+
+    @cached_property
+    def related_topics(self) -> dict[Topic, list[Topic]]:
+        """For each topic, the others by how many pool verses they share with it."""
+        counts: dict[Topic, Counter[Topic]] = {topic: Counter() for topic in Topic}
+        for topics in self.daily_verses.values():
+            for topic, other_topic in permutations(topics, 2):
+                counts[topic][other_topic] += 1
+        return {topic: [other for other, _ in counts[topic].most_common()] for topic in Topic}
+
+    def rank_topics(self, verse_key: str, topic: Topic) -> list[Topic]:
+        """Return `topic`, then the pool verse's other topics, then those related to `topic`."""
+        return list(
+            dict.fromkeys([topic, *self.daily_verses[verse_key], *self.related_topics[topic]])
+        )
 
 
 class LanguageTexts:

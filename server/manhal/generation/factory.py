@@ -1,0 +1,13 @@
+from manhal.corpus.corpus import Corpus
+from manhal.generation.extractive.generator import ExtractiveGenerator
+from manhal.generation.generator import GuidanceGenerator
+from manhal.generation.llm.client import LlmClient
+from manhal.generation.llm.generator import LlmGenerator
+from manhal.generation.llm.quran_detector import QuranTextDetector
+from manhal.generation.settings import LlmSettings
+
+
+def build_generator(settings: LlmSettings, corpus: Corpus) -> GuidanceGenerator:
+    if settings.base_url is None:
+        return ExtractiveGenerator(corpus)
+    return LlmGenerator(LlmClient(settings), QuranTextDetector(corpus.quran))

@@ -1,4 +1,4 @@
-import { EDITIONS, type Edition } from './editions';
+import { EDITIONS } from './editions';
 import { readErrata } from './errata';
 import { findMergedRanges } from './merged-ranges';
 import { DIVISIONS, SURAHS } from './metadata';
@@ -8,8 +8,8 @@ import { normalizeSearchSpelling } from './text';
 import { convertTransliteration } from './transliteration';
 import { validateAlignment, validateVerses } from './validation';
 
-export function buildEdition(edition: Edition): string[] {
-  return repairEdition(edition.id, readEdition(edition.id), readErrata()[edition.id] ?? []);
+export function buildEdition(editionId: string): string[] {
+  return repairEdition(editionId, readEdition(editionId), readErrata()[editionId] ?? []);
 }
 
 /** Returns the content of every file of build/, by relative path. Throws on any defect. */
@@ -25,10 +25,10 @@ export function buildCorpusFiles(): Record<string, unknown> {
     {
       id: 'en/transliteration',
       path: 'transliteration.json',
-      verses: readEdition('en/transliteration').map(convertTransliteration),
+      verses: buildEdition('en/transliteration').map(convertTransliteration),
     },
   ];
-  const editions = EDITIONS.map((edition) => ({ ...edition, verses: buildEdition(edition) }));
+  const editions = EDITIONS.map((edition) => ({ ...edition, verses: buildEdition(edition.id) }));
 
   for (const { id, verses } of [...texts, ...editions]) {
     validateVerses(id, verses);

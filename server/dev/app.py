@@ -3,6 +3,7 @@ from dataclasses import replace
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.stores import DEV_STORE_GATEWAYS
 from dev.usage import router as usage_router
 from manhal.app import create_app
 from manhal.dependencies import Dependencies, build_dependencies
@@ -13,6 +14,7 @@ def build_dev_dependencies(settings: Settings) -> Dependencies:
     """Return the production collaborators, with stand-ins for the outside services."""
     return replace(
         build_dependencies(settings),
+        store_gateways=DEV_STORE_GATEWAYS,
     )
 
 

@@ -4,6 +4,7 @@ from contextlib import AsyncExitStack, asynccontextmanager
 from fastapi import APIRouter, FastAPI
 
 from manhal.auth.router import router as auth_router
+from manhal.billing.router import router as billing_router
 from manhal.daily.router import router as daily_router
 from manhal.dependencies import Dependencies
 from manhal.health import router as health_router
@@ -18,6 +19,7 @@ MEBIBYTE = 1024 * 1024
 
 ROUTERS: list[APIRouter] = [
     auth_router,
+    billing_router,
     daily_router,
     health_router,
     quota_router,

@@ -8,6 +8,8 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from manhal.billing.factory import build_store_gateways
+from manhal.billing.gateway import StoreGateways
 from manhal.corpus.corpus import Corpus
 from manhal.database.engine import Database
 from manhal.generation.factory import build_generator
@@ -27,6 +29,7 @@ class Dependencies:
     job_queue: JobQueue
     generator: GuidanceGenerator
     rate_limiter: RateLimiter
+    store_gateways: StoreGateways
 
 
 def build_dependencies(settings: Settings) -> Dependencies:
@@ -38,6 +41,7 @@ def build_dependencies(settings: Settings) -> Dependencies:
         job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),
         generator=build_generator(settings.llm, corpus),
         rate_limiter=RateLimiter(settings.rate_limit.storage_url),
+        store_gateways=build_store_gateways(settings.app_store, settings.google_play),
     )
 
 

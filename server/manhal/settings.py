@@ -1,6 +1,7 @@
 from dataclasses import dataclass, field
 
 from manhal.auth.settings import AuthSettings
+from manhal.billing.settings import AppStoreSettings, GooglePlaySettings
 from manhal.corpus.settings import CorpusSettings
 from manhal.database.settings import DatabaseSettings
 from manhal.generation.settings import LlmSettings
@@ -12,9 +13,11 @@ from manhal.jobs.settings import JobSettings
 class Settings:
     """The settings of each domain. An omitted group is read from the environment."""
 
+    app_store: AppStoreSettings = field(default_factory=AppStoreSettings)
     auth: AuthSettings = field(default_factory=AuthSettings)
     corpus: CorpusSettings = field(default_factory=CorpusSettings)
     database: DatabaseSettings = field(default_factory=DatabaseSettings)
+    google_play: GooglePlaySettings = field(default_factory=GooglePlaySettings)
     jobs: JobSettings = field(default_factory=JobSettings)
     llm: LlmSettings = field(default_factory=LlmSettings)
     rate_limit: RateLimitSettings = field(default_factory=RateLimitSettings)

@@ -37,7 +37,7 @@ class Subscription(Base):
     state: Mapped[str]
     access_ends_at: Mapped[datetime | None] = mapped_column(index=True)
 
-    # The previous user's quota day, kept for the next user while the subscription has none.
+    # The previous user's quota day, kept for the next user while the subscription is unlinked.
     carried_ai_calls: Mapped[int | None]
     carried_resets_at: Mapped[datetime | None]
     carried_timezone: Mapped[str | None]

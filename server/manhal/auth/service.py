@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.auth.errors import AccountDeletedError
@@ -36,3 +36,11 @@ async def authenticate_token(database: Database, token: str, settings: AuthSetti
     if user is None:
         raise AccountDeletedError
     return user
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Serialize the user's transactions that call this, until `session` commits."""
+    # FOR NO KEY UPDATE still lets other transactions insert rows that reference the user.
+    query = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
+    if await session.scalar(query) is None:
+        raise AccountDeletedError

@@ -1,0 +1,126 @@
+import asyncio
+from dataclasses import dataclass
+from datetime import UTC, date, datetime, timedelta
+from functools import cached_property
+from zoneinfo import ZoneInfo
+
+import structlog
+
+from manhal.auth.models import User
+from manhal.corpus.schemas import Situation
+from manhal.daily import repository
+from manhal.daily.entries import build_daily_context, build_entry, read_text
+from manhal.daily.lease import Lease, acquire_lease, cancel_lease, is_leased, is_ready
+from manhal.daily.repository import EntryKey, StoredEntry
+from manhal.daily.schemas import DailyEntry, DailyRequest
+from manhal.daily.selection.history import ShownVerse
+from manhal.daily.selection.pool import load_pool
+from manhal.daily.selection.preferences import resolve_preferences
+from manhal.daily.selection.select import Selection, select_daily_verse
+from manhal.dependencies import Dependencies
+from manhal.errors import InvalidRequestError
+from manhal.generation.daily_text import DailyText
+from manhal.generation.errors import GenerationError
+from manhal.quota.errors import QuotaExceededError
+from manhal.quota.reservation import reserve_ai_call
+
+# Phone clocks err, and the quota bounds what a wrong date can cost.
+MAX_DATE_OFFSET_DAYS = 366
+LEASE_MARGIN_SECONDS = 10
+FIRST_POLL_SECONDS = 0.02
+MAX_POLL_SECONDS = 0.5
+
+logger = structlog.get_logger()
+
+
+@dataclass(kw_only=True)
+class DailyEntryService:
+    """Answers one `POST /daily`."""
+
+    dependencies: Dependencies
+    generation_timeout_seconds: float
+    user: User
+    zone: ZoneInfo
+    request: DailyRequest
+
+    @cached_property
+    def _key(self) -> EntryKey:
+        return EntryKey(self.user.id, self.request.date, self.request.language)
+
+    @cached_property
+    def _worry_situations(self) -> list[Situation]:
+        """The only use of the worries: nothing past this point sees their text."""
+        return []
+
+    async def get_or_generate_entry(self) -> DailyEntry:
+        check_date(self.request.date)
+        lease_duration = timedelta(seconds=self.generation_timeout_seconds + LEASE_MARGIN_SECONDS)
+        while True:
+            stored = await self._load_entry_when_not_leased()
+            if stored and is_ready(stored.generation):
+                return build_entry(
+                    stored.selection, self._key.language, read_text(stored.generation)
+                )
+            lease = await acquire_lease(
+                self.dependencies.database, self._key, lease_duration, self._select_verse
+            )
+            if lease and (entry := await self._generate_entry(lease)):
+                return entry
+
+    async def _load_entry_when_not_leased(self) -> StoredEntry | None:
+        poll_seconds = FIRST_POLL_SECONDS
+        while True:
+            async with self.dependencies.database.begin() as session:
+                stored = await repository.load_entry(session, self._key)
+            if stored is None or not is_leased(stored.generation):
+                return stored
+            await asyncio.sleep(poll_seconds)
+            poll_seconds = min(2 * poll_seconds, MAX_POLL_SECONDS)
+
+    def _select_verse(self, history: list[ShownVerse]) -> Selection:
+        pool = load_pool(self.dependencies.corpus)
+        preferences = resolve_preferences(
+            pool,
+            self.request,
+            history,
+            worry_situations=self._worry_situations,
+            account_date=self.user.created_at.astimezone(self.zone).date(),
+        )
+        return select_daily_verse(pool, preferences, history, seed=str(self.user.id))
+
+    async def _generate_entry(self, lease: Lease) -> DailyEntry | None:
+        """Return None if another request took over the lease, whose result then stands."""
+        database = self.dependencies.database
+        try:
+            reservation = await reserve_ai_call(database, self.user.id, self.zone)
+        except QuotaExceededError:
+            await cancel_lease(database, lease)
+            raise
+        async with reservation:
+            text = await self._generate_text(lease)
+            async with database.begin() as session:
+                if not await repository.finish_lease(session, lease.key, lease.expires_at, text):
+                    return None
+                if text:
+                    await reservation.confirm_in_transaction(session)
+        return build_entry(lease.selection, self._key.language, text)
+
+    async def _generate_text(self, lease: Lease) -> DailyText | None:
+        try:
+            context = build_daily_context(
+                self.dependencies.corpus, self.request, lease, self._worry_situations
+            )
+            return await self.dependencies.generator.generate_daily(context)
+        except GenerationError as error:
+            logger.warning("daily_generation_failed", reason=error.message)
+        except Exception as error:
+            # The user still gets the verse, and the lease ends instead of blocking a retry.
+            logger.error("daily_generation_crashed", exc_info=error)
+        return None
+
+
+def check_date(day: date) -> None:
+    if abs((day - datetime.now(UTC).date()).days) > MAX_DATE_OFFSET_DAYS:
+        raise InvalidRequestError(
+            f"body.date: more than {MAX_DATE_OFFSET_DAYS} days from the server's date"
+        )

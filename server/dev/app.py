@@ -3,6 +3,8 @@ from dataclasses import replace
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.audio import build_dev_audio_library
+from dev.settings import DATA_DIRECTORY
 from dev.stores import DEV_STORE_GATEWAYS
 from dev.usage import router as usage_router
 from manhal.app import create_app
@@ -14,6 +16,7 @@ def build_dev_dependencies(settings: Settings) -> Dependencies:
     """Return the production collaborators, with stand-ins for the outside services."""
     return replace(
         build_dependencies(settings),
+        audio_library=build_dev_audio_library(settings.audio, DATA_DIRECTORY),
         store_gateways=DEV_STORE_GATEWAYS,
     )
 

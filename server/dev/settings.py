@@ -5,6 +5,7 @@ from pathlib import Path
 from pydantic import SecretStr
 
 from dev.database import get_database_settings
+from manhal.audio.settings import AudioSettings
 from manhal.auth.settings import AuthSettings
 from manhal.corpus.settings import CorpusSettings
 from manhal.http.settings import RateLimitSettings
@@ -13,6 +14,7 @@ from manhal.settings import Settings
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 CORPUS_DIRECTORY = Path(os.environ.get("CORPUS_DIRECTORY") or SERVER_DIRECTORY.parent / "corpus")
+AUDIO_DIRECTORY = Path(os.environ.get("AUDIO_DIRECTORY") or DATA_DIRECTORY / "audio")
 
 LIFTED_RATE = "1000000/second"
 LIFTED_RATE_LIMITS = RateLimitSettings(
@@ -32,6 +34,7 @@ def load_jwt_secret() -> SecretStr:
 
 def build_dev_settings() -> Settings:
     return Settings(
+        audio=AudioSettings(directory=AUDIO_DIRECTORY),
         auth=AuthSettings(jwt_secret=load_jwt_secret()),
         corpus=CorpusSettings(directory=CORPUS_DIRECTORY),
         database=get_database_settings(),

@@ -3,6 +3,7 @@ from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 
+from manhal.audio.router import router as audio_router
 from manhal.auth.router import router as auth_router
 from manhal.billing.router import router as billing_router
 from manhal.daily.router import router as daily_router
@@ -18,6 +19,7 @@ from manhal.settings import Settings
 MEBIBYTE = 1024 * 1024
 
 ROUTERS: list[APIRouter] = [
+    audio_router,
     auth_router,
     billing_router,
     daily_router,

@@ -8,6 +8,7 @@ from fastapi import Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from manhal.audio.library import AudioLibrary, RecitationLibrary
 from manhal.billing.factory import build_store_gateways
 from manhal.billing.gateway import StoreGateways
 from manhal.corpus.corpus import Corpus
@@ -24,6 +25,7 @@ from manhal.settings import Settings
 class Dependencies:
     """The dev entry point and the tests substitute members with `dataclasses.replace`."""
 
+    audio_library: AudioLibrary
     corpus: Corpus
     database: Database
     job_queue: JobQueue
@@ -36,6 +38,7 @@ def build_dependencies(settings: Settings) -> Dependencies:
     corpus = Corpus(settings.corpus.directory)
     database = Database(settings.database)
     return Dependencies(
+        audio_library=RecitationLibrary(settings.audio),
         corpus=corpus,
         database=database,
         job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),

@@ -10,6 +10,7 @@ class ErrorCode(StrEnum):
     """The app translates these codes; `message` is for developers."""
 
     ACCOUNT_DELETED = "account_deleted"
+    AUDIO_UNAVAILABLE = "audio_unavailable"
     BODY_TOO_LARGE = "body_too_large"
     GENERATION_FAILED = "generation_failed"
     INTERNAL_ERROR = "internal_error"

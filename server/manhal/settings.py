@@ -1,5 +1,6 @@
 from dataclasses import dataclass, field
 
+from manhal.audio.settings import AudioSettings
 from manhal.auth.settings import AuthSettings
 from manhal.billing.settings import AppStoreSettings, GooglePlaySettings
 from manhal.corpus.settings import CorpusSettings
@@ -14,6 +15,7 @@ class Settings:
     """The settings of each domain. An omitted group is read from the environment."""
 
     app_store: AppStoreSettings = field(default_factory=AppStoreSettings)
+    audio: AudioSettings = field(default_factory=AudioSettings)
     auth: AuthSettings = field(default_factory=AuthSettings)
     corpus: CorpusSettings = field(default_factory=CorpusSettings)
     database: DatabaseSettings = field(default_factory=DatabaseSettings)

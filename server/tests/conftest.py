@@ -3,8 +3,11 @@
 A domain's own `conftest.py` overrides `settings` or `dependencies` with `dataclasses.replace`.
 """
 
+import logging
+
 import hypothesis
 import pytest
+import structlog
 
 from dev.database import create_temporary_database
 from dev.settings import CORPUS_DIRECTORY, LIFTED_RATE_LIMITS
@@ -15,6 +18,7 @@ from manhal.corpus.settings import CorpusSettings
 from manhal.database.base import load_metadata
 from manhal.dependencies import build_dependencies
 from manhal.generation.settings import LlmSettings
+from manhal.logs import configure_logging
 from manhal.settings import Settings
 from tests.clients import create_client, sign_in_as_guest
 from tests.generation.model_server import run_model_server
@@ -100,3 +104,13 @@ async def client(app, guest):
 async def model_server():
     async with run_model_server() as model_server:
         yield model_server
+
+
+@pytest.fixture
+def read_logs(capsys):
+    """Turn on the production logging, and return a function that reads what it wrote."""
+    handlers = logging.root.handlers[:]
+    configure_logging()
+    yield lambda: "".join(capsys.readouterr())
+    structlog.reset_defaults()
+    logging.root.handlers = handlers

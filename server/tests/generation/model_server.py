@@ -1,23 +1,11 @@
 """A scripted chat-completions server on the loopback interface."""
 
-import asyncio
 import json
-from contextlib import asynccontextmanager
-from dataclasses import dataclass, field
 
 from manhal.generation.settings import LlmSettings
+from tests.loopback import LoopbackServer, Reply
 
 DONE_EVENT = b"data: [DONE]\n\n"
-
-
-@dataclass
-class Reply:
-    """`ending` is "close", "stall" (until the client disconnects) or "abort" (mid-body)."""
-
-    parts: list[bytes]
-    status: int = 200
-    content_type: str = "application/json"
-    ending: str = "close"
 
 
 def build_json_reply(body, status=200):
@@ -54,43 +42,14 @@ def build_text_stream_reply(*fragments):
     )
 
 
-@dataclass
-class ModelServer:
-    """Answers every request with `reply`, and records the request bodies."""
-
-    port: int = 0
-    reply: Reply = field(default_factory=lambda: build_error_reply(503, "unavailable_error"))
-    requests: list[dict] = field(default_factory=list)
-    client_disconnected: asyncio.Event = field(default_factory=asyncio.Event)
+class ModelServer(LoopbackServer):
+    @property
+    def requests(self):
+        return [json.loads(body) for body in self.bodies]
 
     def build_settings(self, **overrides):
-        return LlmSettings(
-            base_url=f"http://127.0.0.1:{self.port}/v1", model="stand-in", **overrides
-        )
-
-    async def handle_connection(self, reader, writer):
-        head = (await reader.readuntil(b"\r\n\r\n")).decode().lower()
-        body_length = int(head.split("content-length:")[1].split()[0])
-        self.requests.append(json.loads(await reader.readexactly(body_length)))
-        reply = self.reply
-        writer.write(
-            f"HTTP/1.1 {reply.status} Status\r\nContent-Type: {reply.content_type}\r\n"
-            "Transfer-Encoding: chunked\r\nConnection: close\r\n\r\n".encode()
-        )
-        for part in reply.parts:
-            writer.write(b"%x\r\n%b\r\n" % (len(part), part))
-            await writer.drain()
-        if reply.ending == "stall":
-            await reader.read()
-            self.client_disconnected.set()
-        elif reply.ending == "close":
-            writer.write(b"0\r\n\r\n")
-        writer.close()
+        return LlmSettings(base_url=f"{self.url}/v1", model="stand-in", **overrides)
 
 
-@asynccontextmanager
-async def run_model_server():
-    model_server = ModelServer()
-    async with await asyncio.start_server(model_server.handle_connection, "127.0.0.1", 0) as server:
-        model_server.port = server.sockets[0].getsockname()[1]
-        yield model_server
+def run_model_server():
+    return ModelServer().run()

@@ -9,7 +9,6 @@ from manhal.generation.llm.client import LlmClient
 from manhal.generation.settings import LlmSettings
 from tests.generation.model_server import (
     DONE_EVENT,
-    Reply,
     build_completion_reply,
     build_error_reply,
     build_json_reply,
@@ -19,6 +18,7 @@ from tests.generation.model_server import (
     encode_event,
     run_model_server,
 )
+from tests.loopback import Reply
 
 MESSAGES = [{"role": "user", "content": "Hello"}]
 FIRST_CHUNK = encode_chunk(content="Be")

@@ -31,7 +31,7 @@ async def issue_session(
 async def authenticate_token(database: Database, token: str, settings: AuthSettings) -> User:
     """Return the token's user, detached from any session, or raise `UnauthorizedError`."""
     user_id = decode_access_token(token, settings)
-    async with database.begin() as session:
+    async with database.read() as session:
         user = await session.get(User, user_id)
     if user is None:
         raise AccountDeletedError

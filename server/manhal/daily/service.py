@@ -70,7 +70,7 @@ class DailyEntryService:
     async def _load_entry_when_not_leased(self) -> StoredEntry | None:
         poll_seconds = FIRST_POLL_SECONDS
         while True:
-            async with self.dependencies.database.begin() as session:
+            async with self.dependencies.database.read() as session:
                 stored = await repository.load_entry(session, self._key)
             if stored is None or not is_leased(stored.generation):
                 return stored

@@ -22,10 +22,17 @@ class Database:
             connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
         )
         self._sessions = async_sessionmaker(self.engine, expire_on_commit=False)
+        self._read_sessions = async_sessionmaker(
+            self.engine.execution_options(isolation_level="AUTOCOMMIT")
+        )
 
     def begin(self) -> AbstractAsyncContextManager[AsyncSession]:
         """Open a transaction that commits on exit and rolls back on an exception."""
         return self._sessions.begin()
+
+    def read(self) -> AsyncSession:
+        """Open a session without a transaction, which saves a single query two round trips."""
+        return self._read_sessions()
 
     async def close(self) -> None:
         await self.engine.dispose()

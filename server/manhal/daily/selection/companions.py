@@ -53,11 +53,13 @@ def choose_quranic_dua_id(
     ranked_topics = pool.library.rank_topics(verse.key, topic)
     shown_ids = [entry.quranic_dua_id for entry in earlier_entries]
 
-    def compute_priority(dua: QuranicDua) -> tuple[bool, int, float]:
+    def compute_priority(dua: QuranicDua) -> tuple[bool, bool, int, float]:
         age = shown_ids.index(dua.id) if dua.id in shown_ids else len(shown_ids)
         ranks = (rank for rank, item in enumerate(ranked_topics) if item in dua.topics)
         return (
             dua.id not in shown_ids[:RECENT_ENTRY_COUNT],
+            # A dua mainly for children is also tagged with hope, but suits few verses of hope.
+            dua.topics[0] in verse.topics,
             -next(ranks, len(ranked_topics)),
             age + random.random(),
         )

@@ -19,7 +19,7 @@ MIN_ENGAGEMENT_RATIO = 1.5
 def explain_selection(
     verse: PoolVerse, topic: Topic, preferences: Preferences, day: date, entry_count: int
 ) -> SelectionReason:
-    """Name the most personal rule that really favored `verse`."""
+    """Name the most personal of the user's answers that `verse` fits."""
     request = preferences.request
     if find_worry_situation(verse.key, preferences.worry_situations):
         return SelectionReason(kind=Kind.WORRIES, topic=topic)

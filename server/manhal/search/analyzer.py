@@ -1,0 +1,40 @@
+from collections.abc import Iterable
+from pathlib import Path
+
+from manhal.corpus.identifiers import Language
+from manhal.corpus.json_files import read_json_file
+from manhal.schemas import ApiModel
+from manhal.search.folding import Folding
+from manhal.search.stemming import create_stemmer
+
+
+class QueryWords(ApiModel):
+    """One language's entry of `query-words.json`. Each value is a space-separated word list."""
+
+    function: str
+    # Words that frame a request ("what does the Quran say about") without naming its subject.
+    framing: str
+    first_person: str
+    question: str
+
+
+class Analyzer:
+    """Turns the folded words of one language into index terms."""
+
+    def __init__(self, language: Language, folding: Folding, query_words: QueryWords) -> None:
+        self.language = language
+        self.split_words = folding.split_words
+        self.stem_word = create_stemmer(language, folding)
+        self.function_words = frozenset(folding.split_words(query_words.function))
+        self.framing_words = frozenset(folding.split_words(query_words.framing))
+        self.first_person_words = frozenset(folding.split_words(query_words.first_person))
+        self.question_words = frozenset(folding.split_words(query_words.question))
+
+    def stem_content_words(self, words: Iterable[str]) -> list[str]:
+        return [self.stem_word(word) for word in words if word not in self.function_words]
+
+
+def load_analyzers(content_directory: Path) -> dict[Language, Analyzer]:
+    folding = Folding(content_directory)
+    words = read_json_file(content_directory / "query-words.json", dict[Language, QueryWords])
+    return {language: Analyzer(language, folding, words[language]) for language in Language}

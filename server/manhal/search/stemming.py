@@ -1,0 +1,84 @@
+"""Stemmers for folded words: Snowball where it tolerates folding, affix stripping elsewhere."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+
+import Stemmer
+
+from manhal.corpus.identifiers import Language
+from manhal.search.folding import Folding
+
+SNOWBALL_ALGORITHMS = {
+    Language.EN: "english",
+    Language.FR: "french",
+    Language.ID: "indonesian",
+    Language.MS: "indonesian",
+}
+
+
+@dataclass(frozen=True, kw_only=True)
+class AffixRules:
+    prefixes: str = ""
+    suffixes: str
+    max_suffix_count: int
+    min_stem_length: int
+
+
+AFFIX_RULES = {
+    Language.AR: AffixRules(
+        prefixes="وبال وال بال كال فال ولل لل ال و",
+        suffixes="هما كما ها هم هن كم نا ان ات ون ين وا يه ته ه ي ا",
+        max_suffix_count=1,
+        min_stem_length=3,
+    ),
+    Language.TR: AffixRules(
+        suffixes="ler lar nin nun in un den dan ten tan nde nda de da te ta dir dur tir tur "
+        "yla yle la le ya ye yi yu si su ni nu na ne im um miz muz niz nuz iyor uyor mak mek "
+        "mis mus di du ti tu lik luk lig lug i u a e",
+        max_suffix_count=4,
+        min_stem_length=4,
+    ),
+    Language.UR: AffixRules(
+        suffixes="یوں یاں ؤں ئیں وں یں ات نا نے تا تے ی ا ہ",
+        max_suffix_count=1,
+        min_stem_length=3,
+    ),
+    Language.BN: AffixRules(
+        suffixes="দেরকে দের গুলো গুলি সমূহ গণ েরা ের য়ের রা কে তে টি টা ছি ছে েন বে য় র ে ই ও া ি",
+        max_suffix_count=2,
+        min_stem_length=3,
+    ),
+    Language.HA: AffixRules(
+        suffixes="nsu rsu nku rku nmu rmu nsa rsa nta rta nka rka na ta wa n r a i u e o",
+        max_suffix_count=2,
+        min_stem_length=4,
+    ),
+}
+
+
+class AffixStemmer:
+    def __init__(self, rules: AffixRules, folding: Folding) -> None:
+        self._rules = rules
+        self._prefixes = sorted(folding.split_words(rules.prefixes), key=len, reverse=True)
+        self._suffixes = sorted(folding.split_words(rules.suffixes), key=len, reverse=True)
+
+    def stem_word(self, word: str) -> str:
+        word = self._strip_affix(word, self._prefixes, str.removeprefix)
+        for _ in range(self._rules.max_suffix_count):
+            word = self._strip_affix(word, self._suffixes, str.removesuffix)
+        return word
+
+    def _strip_affix(self, word: str, affixes: list[str], remove: Callable[[str, str], str]) -> str:
+        for affix in affixes:
+            stem = remove(word, affix)
+            if self._rules.min_stem_length <= len(stem) < len(word):
+                return stem
+        return word
+
+
+def create_stemmer(language: Language, folding: Folding) -> Callable[[str], str]:
+    if language in AFFIX_RULES:
+        return AffixStemmer(AFFIX_RULES[language], folding).stem_word
+    # A cache size of 0 keeps users' words out of process memory.
+    stem_word: Callable[[str], str] = Stemmer.Stemmer(SNOWBALL_ALGORITHMS[language], 0).stemWord
+    return stem_word

@@ -1,0 +1,39 @@
+import pytest
+
+from manhal.corpus.identifiers import Language
+from manhal.search.situations import SituationMatcher
+
+
+@pytest.fixture(scope="module")
+def matcher(corpus):
+    return SituationMatcher(corpus)
+
+
+def match_ids(matcher, text, language=Language.EN):
+    return [match.situation_id for match in matcher.match_situations(text, language)]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_id"),
+    [
+        ("We cannot afford this month's rent", "money"),
+        ("still grieving after the funeral", "bereavement"),
+        ("The doctor diagnosed cancer", "illness"),
+        ("exam tomorrow", "exams"),
+    ],
+)
+def test_text_matches_its_situation(matcher, text, expected_id):
+    assert match_ids(matcher, text)[0] == expected_id
+
+
+def test_text_in_another_language_than_the_interface_matches(matcher):
+    assert match_ids(matcher, "I lost my job", Language.TR)[0] == "jobLoss"
+
+
+def test_two_worries_both_match(matcher):
+    assert {"debt", "exams"} <= set(match_ids(matcher, "my debts and my exams"))
+
+
+@pytest.mark.parametrize("text", ["", "?!", "qwrtp zxcvb", "the and of"])
+def test_text_without_a_situation_matches_nothing(matcher, text):
+    assert match_ids(matcher, text) == []

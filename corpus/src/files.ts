@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-
 import type { z } from 'zod';
 
 export const CORPUS_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));

@@ -1,6 +1,5 @@
 import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-
 import { z } from 'zod';
 
 import { readJson } from './files';

@@ -1,12 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
 import { z } from 'zod';
 
-import { buildEdition } from '../src/corpus';
-import { DISPLAYED_EDITIONS } from '../src/editions';
-import { getVerseText } from '../src/metadata';
-import { readArabic } from '../src/sources';
 import {
   findDuplicates,
   readContent,
@@ -14,6 +9,10 @@ import {
   topicListSchema,
   verseKeySchema,
 } from './content-files';
+import { buildEdition } from '../src/corpus';
+import { DISPLAYED_EDITIONS } from '../src/editions';
+import { getVerseText } from '../src/metadata';
+import { readArabic } from '../src/sources';
 
 const texts: Record<string, string[]> = {
   arabic: readArabic(),

@@ -1,5 +1,4 @@
 import { join } from 'node:path';
-
 import { z } from 'zod';
 
 import { CORPUS_DIRECTORY, readJson } from '../src/files';

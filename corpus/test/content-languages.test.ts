@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
 import { readdirSync } from 'node:fs';
 import { describe, test } from 'node:test';
-
 import { z } from 'zod';
 
-import { DIVISIONS, VERSE_KEYS } from '../src/metadata';
 import {
   CONTENT_DIRECTORY,
   createUniqueListSchema,
@@ -18,6 +16,7 @@ import {
   TOPIC_IDS,
   verseKeySchema,
 } from './content-files';
+import { DIVISIONS, VERSE_KEYS } from '../src/metadata';
 
 const SCRIPT_BY_LANGUAGE: Record<string, string> = { ar: 'Arabic', ur: 'Arabic', bn: 'Bengali' };
 

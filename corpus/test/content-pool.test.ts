@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-
 import { z } from 'zod';
 
-import { VERSE_KEYS } from '../src/metadata';
 import {
   createUniqueListSchema,
   findDuplicates,
@@ -17,6 +15,7 @@ import {
   TOPIC_IDS,
   topicListSchema,
 } from './content-files';
+import { VERSE_KEYS } from '../src/metadata';
 
 const poolKeyListSchema = createUniqueListSchema(z.enum(POOL_KEYS, 'not a pool verse'));
 

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createStyles, radius, SCREEN_MARGIN, spacing } from '@/theme';
+
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+import { Column, Row } from './layout';
+import { Overlay } from './Overlay';
+
+interface SheetProps {
+  isVisible: boolean;
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  testID?: string;
+}
+
+export function Sheet({ isVisible, title, onClose, children, testID }: SheetProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay isVisible={isVisible} label={title} position="flex-end" onClose={onClose}>
+      <View style={[styles.sheet, { paddingBottom: insets.bottom }]} testID={testID}>
+        <Row justify="space-between" style={styles.header}>
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <IconButton icon="x" label={t('common.close')} onPress={onClose} testID="close-sheet" />
+        </Row>
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <Column gap="lg" style={styles.content}>
+            {children}
+          </Column>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  sheet: {
+    flexShrink: 1,
+    borderTopStartRadius: radius.hero,
+    borderTopEndRadius: radius.hero,
+    backgroundColor: colors.background,
+  },
+  header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
+}));

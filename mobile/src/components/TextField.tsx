@@ -1,0 +1,103 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { useLanguage } from '@/i18n';
+import { countCharacters } from '@/lib/countCharacters';
+import { createStyles, getFontStyle, radius, spacing, useTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Column, Row } from './layout';
+
+interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+  /** Read by screen readers. */
+  label: string;
+  value: string;
+  /** Shows a counter, and an error above the limit. The text itself is never cut. */
+  characterLimit?: number;
+  error?: string;
+  icon?: IconName;
+  /** Shown inside the field, at its end. */
+  accessory?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, characterLimit, error, icon, accessory, style, onFocus, onBlur, ...inputProps } =
+    props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { colors, scheme } = useTheme();
+  const styles = useStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = countCharacters(props.value);
+  const excessCount = characterCount - (characterLimit ?? Infinity);
+  const message = excessCount > 0 ? t('common.tooLong', { count: excessCount }) : error;
+
+  return (
+    <Column gap="xs">
+      <Row style={[styles.field, isFocused && styles.focused, Boolean(message) && styles.invalid]}>
+        {icon && <Icon name={icon} size={18} color="secondaryText" />}
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.secondaryText}
+          cursorColor={colors.accent}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            getFontStyle('body', language),
+            // Unlike Text, TextInput takes a physical side, so its own direction stays ltr.
+            { direction: 'ltr', textAlign: language.direction === 'rtl' ? 'right' : 'left' },
+            props.multiline && styles.multiline,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {accessory}
+      </Row>
+      {(message || characterLimit) && (
+        <Row align="flex-start" justify="space-between" style={styles.footer}>
+          <AppText role={message ? 'alert' : undefined} variant="caption" color="danger">
+            {message}
+          </AppText>
+          {characterLimit && (
+            <AppText
+              variant="caption"
+              color={excessCount > 0 ? 'danger' : 'secondaryText'}
+              style={styles.counter}
+            >
+              {t('common.countOfTotal', { current: characterCount, total: characterLimit })}
+            </AppText>
+          )}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  field: {
+    minHeight: 54,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.secondaryText },
+  invalid: { borderColor: colors.danger },
+  input: { flex: 1, minWidth: 0, paddingVertical: spacing.md, color: colors.text },
+  multiline: { minHeight: 140, textAlignVertical: 'top' },
+  footer: { paddingHorizontal: spacing.sm },
+  counter: { flexShrink: 0 },
+}));

@@ -1,0 +1,8 @@
+export {
+  activeDateCollection,
+  useActiveDates,
+  useDayActivity,
+  useRecordActivity,
+} from './activeDates';
+export { loadEngagementSignals, signalCollection, useRecordSignal } from './signals';
+export { computeStreak, type Streak } from './streak';

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function RecitationPrefetcher(_props: { verseKeys: string[] }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function BookmarkList(_props: { header: ReactElement }): ReactElement | null {
+  return null;
+}

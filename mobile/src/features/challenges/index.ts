@@ -1,0 +1,2 @@
+export { ChallengeSummary } from './ChallengeSummary';
+export { ChallengeTracker } from './ChallengeTracker';

@@ -1,0 +1,2 @@
+export { AskAboutVerseButton } from './AskAboutVerseButton';
+export { ConversationListScreen } from './ConversationListScreen';

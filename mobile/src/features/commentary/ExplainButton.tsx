@@ -1,0 +1,10 @@
+import type { ReactElement } from 'react';
+
+import type { ControlVariant } from '@/components';
+
+export function ExplainButton(_props: {
+  verseKey: string;
+  variant?: ControlVariant;
+}): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function RelatedVerses(_props: { verseKey: string }): ReactElement | null {
+  return null;
+}

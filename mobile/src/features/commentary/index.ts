@@ -1,0 +1,2 @@
+export { ExplainButton } from './ExplainButton';
+export { RelatedVerses } from './RelatedVerses';

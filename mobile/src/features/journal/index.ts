@@ -1,0 +1,1 @@
+export { JournalPromptCard } from './JournalPromptCard';

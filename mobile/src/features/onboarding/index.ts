@@ -1,0 +1,2 @@
+export { LanguageScreen } from './LanguageScreen';
+export { OnboardingScreen } from './OnboardingScreen';

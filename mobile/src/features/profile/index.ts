@@ -1,0 +1,9 @@
+export {
+  useIsProfileLoaded,
+  useProfile,
+  useUpdateProfile,
+  useWorries,
+  useSaveWorries,
+} from './hooks';
+export * from './profile';
+export * from './worries';

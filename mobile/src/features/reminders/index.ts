@@ -1,0 +1,3 @@
+export { ReminderScheduler } from './ReminderScheduler';
+export { ReminderSection } from './ReminderSection';
+export { useRequestReminderPermission } from './useRequestReminderPermission';

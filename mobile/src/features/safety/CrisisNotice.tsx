@@ -1,0 +1,5 @@
+import type { ReactElement } from 'react';
+
+export function CrisisNotice(_props: { text: string }): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { CrisisNotice } from './CrisisNotice';

@@ -1,0 +1,2 @@
+export type { Session } from './session';
+export { SessionProvider, useSession, useSessionManager } from './SessionProvider';

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+
+import { AppText, Column } from '@/components';
+import type { Profile } from '@/features/profile';
+import { getArabicText, getTranslation, getTransliteration, type VerseKey } from '@/quran';
+import type { TextAlignment } from '@/theme';
+
+import { ArabicText } from './ArabicText';
+import { useReadingPreferences } from './readingPreferences';
+import { TranslationCredit } from './TranslationCredit';
+
+interface VerseTextProps {
+  verseKey: VerseKey;
+  align?: TextAlignment;
+  /** Smaller, for a card in a list. */
+  isCompact?: boolean;
+  /** Overrides the stored profile, for a live preview. */
+  draft?: Partial<Profile>;
+}
+
+/** A whole verse with its translation and credit, arranged by the user's reading preferences. */
+export function VerseText({ verseKey, align, isCompact, draft }: VerseTextProps): ReactElement {
+  const { translationLanguage, isArabicFirst, showsTransliteration } = useReadingPreferences(draft);
+
+  const original = (
+    <Column gap="xs">
+      <ArabicText align={align} scale={isCompact ? 0.85 : 1} draft={draft}>
+        {getArabicText(verseKey)}
+      </ArabicText>
+      {showsTransliteration && !isCompact && (
+        <AppText
+          variant="small"
+          color="secondaryText"
+          language="en"
+          align={align}
+          testID="transliteration"
+        >
+          {getTransliteration(verseKey)}
+        </AppText>
+      )}
+    </Column>
+  );
+
+  return (
+    <Column gap="sm">
+      {isArabicFirst && original}
+      <Column gap="xs">
+        <AppText
+          size={isCompact ? 15 : 16}
+          language={translationLanguage}
+          align={align}
+          testID="translation"
+        >
+          {getTranslation(verseKey, translationLanguage)}
+        </AppText>
+        <TranslationCredit language={translationLanguage} verseKey={verseKey} align={align} />
+      </Column>
+      {!isArabicFirst && original}
+    </Column>
+  );
+}

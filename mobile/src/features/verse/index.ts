@@ -1,0 +1,6 @@
+export { ArabicText } from './ArabicText';
+export { useReadingPreferences, type ReadingPreferences } from './readingPreferences';
+export { describeEdition, TranslationCredit } from './TranslationCredit';
+export { useOpenVerse } from './useOpenVerse';
+export { VerseCard } from './VerseCard';
+export { VerseText } from './VerseText';

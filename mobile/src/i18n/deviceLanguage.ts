@@ -1,0 +1,7 @@
+import { getLocales } from 'expo-localization';
+
+import { matchLanguage, type Language } from './languages';
+
+export function getDeviceLanguage(): Language {
+  return matchLanguage(getLocales().map((locale) => locale.languageCode));
+}

@@ -1,0 +1,4 @@
+export { getDua, type Dua } from './duas';
+export * from './names';
+export * from './text';
+export * from './verseKey';

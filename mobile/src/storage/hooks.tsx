@@ -1,0 +1,67 @@
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+
+import { createRequiredContext } from '@/lib/createRequiredContext';
+
+import type { Collection } from './collection';
+import type { RecordStore } from './RecordStore';
+
+const [StoreProvider, useRecordStore] = createRequiredContext<RecordStore>('record store');
+export { useRecordStore };
+
+/** Provides `store` and refreshes the queries that each of its writes affects. */
+export function RecordStoreProvider(props: {
+  store: RecordStore;
+  children: ReactNode;
+}): ReactElement {
+  const { store, children } = props;
+  const queryClient = useQueryClient();
+
+  useEffect(
+    () =>
+      store.subscribe(({ collectionName, id }) => {
+        const baseKey = ['records', store.owner, collectionName];
+        for (const queryKey of [
+          [...baseKey, 'item', id],
+          [...baseKey, 'list'],
+        ]) {
+          // Invalidation alone would keep a first read that started before the write.
+          void queryClient
+            .cancelQueries({ queryKey })
+            .then(() => queryClient.invalidateQueries({ queryKey }));
+        }
+      }),
+    [store, queryClient],
+  );
+
+  return <StoreProvider value={store}>{children}</StoreProvider>;
+}
+
+function useStoreQuery<Result>(
+  collection: Collection<unknown>,
+  keySuffix: string[],
+  read: (store: RecordStore) => Promise<Result>,
+): UseQueryResult<Result> {
+  const store = useRecordStore();
+  return useQuery({
+    queryKey: ['records', store.owner, collection.name, ...keySuffix],
+    queryFn: () => read(store),
+    staleTime: Infinity,
+  });
+}
+
+export function useRecord<Data>(
+  collection: Collection<Data>,
+  id: string,
+): UseQueryResult<Data | null> {
+  return useStoreQuery(collection, ['item', id], (store) => store.getRecord(collection, id));
+}
+
+/** Reads every record. For a collection without a size bound, use `useRecordIds` and `useRecord`. */
+export function useRecords<Data>(collection: Collection<Data>): UseQueryResult<Data[]> {
+  return useStoreQuery(collection, ['list', 'records'], (store) => store.listRecords(collection));
+}
+
+export function useRecordIds(collection: Collection<unknown>): UseQueryResult<string[]> {
+  return useStoreQuery(collection, ['list', 'ids'], (store) => store.listIds(collection));
+}

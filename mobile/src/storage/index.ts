@@ -1,0 +1,3 @@
+export { defineCollection, type Collection } from './collection';
+export { RecordStoreProvider, useRecord, useRecordIds, useRecords, useRecordStore } from './hooks';
+export { RecordStore } from './RecordStore';

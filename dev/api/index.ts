@@ -1,0 +1,15 @@
+import { authRoutes } from './auth';
+import { dailyRoutes } from './daily';
+import { respondWithError, type StandInRoutes } from './responses';
+
+const ROUTES: StandInRoutes = {
+  ...authRoutes,
+  ...dailyRoutes,
+};
+
+/** The API stand-in: canned answers that need no server. */
+export async function fetchFromStandIn(path: string, init?: RequestInit): Promise<Response> {
+  const respond = ROUTES[`${init?.method?.toUpperCase() ?? 'GET'} ${path}`];
+  const body = typeof init?.body === 'string' ? JSON.parse(init.body) : undefined;
+  return respond ? respond(body as never) : respondWithError(404, 'not_found');
+}

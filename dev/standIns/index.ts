@@ -1,0 +1,15 @@
+import type { Services } from '@/services';
+
+import { applyApiSwitches } from './apiSwitches';
+import { applyClockOffset, applyOfflineSwitch, applyStorageSwitch } from './deviceSwitches';
+
+/** Adds the stand-ins and the dev menu's switches, on a phone, in the preview and in tests. */
+export function applyStandIns(services: Services): Services {
+  return {
+    ...services,
+    clock: applyClockOffset(services.clock),
+    http: applyApiSwitches(services.http),
+    keyValueStore: applyStorageSwitch(services.keyValueStore),
+    network: applyOfflineSwitch(services.network),
+  };
+}

@@ -1,0 +1,25 @@
+import type { Services } from '@/services';
+import { DeviceDirectionRoot } from '@/services/device/DeviceDirectionRoot';
+
+import { fetchFromStandIn } from '../api';
+import { applyStandIns } from '../standIns';
+import { createMemoryKeyValueStore, createMemorySecretStore } from './memoryStores';
+import { buildStorageEntries, type Seed } from './seed';
+
+const API_URL = 'https://api.test';
+
+/** In-memory services on the API stand-in. The clock is Jest's. */
+export function createTestServices(seed: Seed = {}): Services {
+  return applyStandIns({
+    clock: { getNow: () => new Date(), getTimeZone: () => 'UTC' },
+    DirectionRoot: DeviceDirectionRoot,
+    http: {
+      baseUrl: API_URL,
+      fetch: (url, init) => fetchFromStandIn(url.slice(API_URL.length), init),
+    },
+    keyValueStore: createMemoryKeyValueStore(buildStorageEntries(seed)),
+    network: { subscribe: () => () => undefined },
+    secretStore: createMemorySecretStore(),
+    TimePicker: () => null,
+  });
+}

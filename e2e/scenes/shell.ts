@@ -1,0 +1,8 @@
+import type { Scenes } from '../support/scenes';
+
+export const scenes: Scenes = {
+  'not-found': async (app) => {
+    await app.launch({ url: '/no-such-page' });
+    await app.waitFor('not-found-screen');
+  },
+};

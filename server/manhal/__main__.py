@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from manhal.database.migration import upgrade_database
 from manhal.database.settings import DatabaseSettings
 from manhal.dependencies import build_dependencies
-from manhal.http.error_handlers import describe_problems
+from manhal.environment import describe_invalid_variables
 from manhal.jobs.job import JobContext
 from manhal.jobs.registry import JOBS
 from manhal.jobs.worker import run_worker
@@ -64,7 +64,7 @@ def main() -> None:
     try:
         arguments.run(arguments)
     except ValidationError as error:
-        sys.exit(f"Invalid environment for {error.title}: {describe_problems(error.errors())}")
+        sys.exit(f"Invalid environment: {describe_invalid_variables(error)}")
 
 
 if __name__ == "__main__":

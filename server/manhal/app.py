@@ -7,6 +7,7 @@ from manhal.audio.router import router as audio_router
 from manhal.auth.router import router as auth_router
 from manhal.billing.router import router as billing_router
 from manhal.daily.router import router as daily_router
+from manhal.daily.selection.pool import load_pool
 from manhal.dependencies import Dependencies
 from manhal.health import router as health_router
 from manhal.http.body_limit import BodyLimitMiddleware
@@ -33,6 +34,8 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(dependencies.database.close)
+            # Reading the pool here makes a missing corpus fail the start instead of a request.
+            load_pool(dependencies.corpus)
             yield
 
     app = create_routed_app()

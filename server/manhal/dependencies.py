@@ -18,6 +18,7 @@ from manhal.generation.generator import GuidanceGenerator
 from manhal.http.rate_limiter import RateLimiter
 from manhal.jobs.broker import create_celery_app
 from manhal.jobs.queue import JobQueue
+from manhal.search.situations import SituationMatcher
 from manhal.settings import Settings
 
 
@@ -31,6 +32,7 @@ class Dependencies:
     job_queue: JobQueue
     generator: GuidanceGenerator
     rate_limiter: RateLimiter
+    situation_matcher: SituationMatcher
     store_gateways: StoreGateways
 
 
@@ -44,6 +46,7 @@ def build_dependencies(settings: Settings) -> Dependencies:
         job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),
         generator=build_generator(settings.llm, corpus),
         rate_limiter=RateLimiter(settings.rate_limit.storage_url),
+        situation_matcher=SituationMatcher(corpus),
         store_gateways=build_store_gateways(settings.app_store, settings.google_play),
     )
 

@@ -50,7 +50,13 @@ class DailyEntryService:
     @cached_property
     def _worry_situations(self) -> list[Situation]:
         """The only use of the worries: nothing past this point sees their text."""
-        return []
+        if not self.request.worries:
+            return []
+        matches = self.dependencies.situation_matcher.match_situations(
+            self.request.worries, self.request.language
+        )
+        situations = self.dependencies.corpus.library.situations
+        return [situations[match.situation_id] for match in matches]
 
     async def get_or_generate_entry(self) -> DailyEntry:
         check_date(self.request.date)

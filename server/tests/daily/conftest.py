@@ -1,11 +1,13 @@
 import asyncio
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
+from unittest.mock import create_autospec
 
 import pytest
 
 from manhal.daily.selection.pool import load_pool
 from manhal.generation.extractive.generator import ExtractiveGenerator
+from manhal.jobs.queue import JobQueue
 
 
 class ControlledGenerator(ExtractiveGenerator):
@@ -39,8 +41,13 @@ def generator(corpus):
 
 
 @pytest.fixture
-def dependencies(dependencies, generator):
-    return replace(dependencies, generator=generator)
+def job_queue():
+    return create_autospec(JobQueue, instance=True)
+
+
+@pytest.fixture
+def dependencies(dependencies, generator, job_queue):
+    return replace(dependencies, generator=generator, job_queue=job_queue)
 
 
 @pytest.fixture

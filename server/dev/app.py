@@ -3,6 +3,7 @@ from dataclasses import replace
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
+from dev.apple_sign_in import DevAppleSignIn
 from dev.audio import build_dev_audio_library
 from dev.settings import DATA_DIRECTORY
 from dev.stores import DEV_STORE_GATEWAYS
@@ -16,6 +17,7 @@ def build_dev_dependencies(settings: Settings) -> Dependencies:
     """Return the production collaborators, with stand-ins for the outside services."""
     return replace(
         build_dependencies(settings),
+        apple_sign_in=DevAppleSignIn(),
         audio_library=build_dev_audio_library(settings.audio, DATA_DIRECTORY),
         store_gateways=DEV_STORE_GATEWAYS,
     )

@@ -3,7 +3,10 @@ from contextlib import AsyncExitStack, asynccontextmanager
 
 from fastapi import APIRouter, FastAPI
 
+from manhal.account.router import router as account_router
+from manhal.analytics.router import router as analytics_router
 from manhal.audio.router import router as audio_router
+from manhal.auth.apple.router import router as apple_sign_in_router
 from manhal.auth.router import router as auth_router
 from manhal.billing.router import router as billing_router
 from manhal.daily.router import router as daily_router
@@ -15,17 +18,24 @@ from manhal.http.error_handlers import ERROR_RESPONSES, add_error_handlers
 from manhal.http.operation_ids import build_operation_id
 from manhal.http.request_log import RequestLogMiddleware
 from manhal.quota.router import router as quota_router
+from manhal.realtime.router import router as realtime_router
 from manhal.settings import Settings
+from manhal.sync.router import router as sync_router
 
 MEBIBYTE = 1024 * 1024
 
 ROUTERS: list[APIRouter] = [
+    account_router,
+    analytics_router,
+    apple_sign_in_router,
     audio_router,
     auth_router,
     billing_router,
     daily_router,
     health_router,
     quota_router,
+    realtime_router,
+    sync_router,
 ]
 
 
@@ -34,6 +44,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
         async with AsyncExitStack() as stack:
             stack.push_async_callback(dependencies.database.close)
+            stack.push_async_callback(dependencies.event_hub.close)
             # Reading the pool here makes a missing corpus fail the start instead of a request.
             load_pool(dependencies.corpus)
             yield

@@ -9,6 +9,8 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.audio.library import AudioLibrary, RecitationLibrary
+from manhal.auth.apple.client import build_apple_sign_in
+from manhal.auth.apple.gateway import AppleSignInGateway
 from manhal.billing.factory import build_store_gateways
 from manhal.billing.gateway import StoreGateways
 from manhal.corpus.corpus import Corpus
@@ -18,6 +20,7 @@ from manhal.generation.generator import GuidanceGenerator
 from manhal.http.rate_limiter import RateLimiter
 from manhal.jobs.broker import create_celery_app
 from manhal.jobs.queue import JobQueue
+from manhal.realtime.hub import EventHub
 from manhal.search.situations import SituationMatcher
 from manhal.settings import Settings
 
@@ -26,9 +29,11 @@ from manhal.settings import Settings
 class Dependencies:
     """The dev entry point and the tests substitute members with `dataclasses.replace`."""
 
+    apple_sign_in: AppleSignInGateway
     audio_library: AudioLibrary
     corpus: Corpus
     database: Database
+    event_hub: EventHub
     job_queue: JobQueue
     generator: GuidanceGenerator
     rate_limiter: RateLimiter
@@ -40,9 +45,11 @@ def build_dependencies(settings: Settings) -> Dependencies:
     corpus = Corpus(settings.corpus.directory)
     database = Database(settings.database)
     return Dependencies(
+        apple_sign_in=build_apple_sign_in(settings.apple_sign_in),
         audio_library=RecitationLibrary(settings.audio),
         corpus=corpus,
         database=database,
+        event_hub=EventHub(settings.database),
         job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),
         generator=build_generator(settings.llm, corpus),
         rate_limiter=RateLimiter(settings.rate_limit.storage_url),

@@ -1,6 +1,7 @@
 from dataclasses import dataclass, field
 
 from manhal.audio.settings import AudioSettings
+from manhal.auth.apple.settings import AppleSignInSettings
 from manhal.auth.settings import AuthSettings
 from manhal.billing.settings import AppStoreSettings, GooglePlaySettings
 from manhal.corpus.settings import CorpusSettings
@@ -15,6 +16,7 @@ class Settings:
     """The settings of each domain. An omitted group is read from the environment."""
 
     app_store: AppStoreSettings = field(default_factory=AppStoreSettings)
+    apple_sign_in: AppleSignInSettings = field(default_factory=AppleSignInSettings)
     audio: AudioSettings = field(default_factory=AudioSettings)
     auth: AuthSettings = field(default_factory=AuthSettings)
     corpus: CorpusSettings = field(default_factory=CorpusSettings)

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import Text
+from sqlalchemy import ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from manhal.database.base import Base
@@ -21,3 +21,25 @@ class User(Base):
     # An unexpired token without a row means `account_deleted`, on which the app wipes its data.
     # An inactive user may therefore be purged only after the last issued token has expired.
     token_issued_at: Mapped[datetime]
+    # A merged guest keeps its row. If the sign-in response is lost, the phone still holds the
+    # guest's token, and `account_deleted` would make it wipe records that were never uploaded.
+    merged_into_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    )
+
+
+class AppleIdentity(Base):
+    __tablename__ = "apple_identities"
+
+    user_id: Mapped[UUID] = mapped_column(
+        ForeignKey("users.id", ondelete="CASCADE"), primary_key=True
+    )
+    subject: Mapped[str] = mapped_column(unique=True)
+    refresh_token: Mapped[str]
+
+
+class UsedNonce(Base):
+    __tablename__ = "used_nonces"
+
+    digest: Mapped[str] = mapped_column(primary_key=True)
+    used_at: Mapped[datetime]

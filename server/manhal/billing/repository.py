@@ -18,6 +18,7 @@ from manhal.billing.subscription import (
     get_reported_state,
     merge_snapshots,
 )
+from manhal.realtime.events import EventType, publish_event
 
 
 async def record_snapshot(
@@ -39,9 +40,13 @@ async def update_subscription(
     session: AsyncSession, subscription: Subscription, **columns: object
 ) -> None:
     """Every change of an entitlement passes through here. The caller holds the row lock."""
+    previous_user_id = subscription.user_id
     for name, value in columns.items():
         setattr(subscription, name, value)
     await session.flush()
+    for user_id in {previous_user_id, subscription.user_id}:
+        if user_id:
+            await publish_event(session, user_id, EventType.ENTITLEMENT)
 
 
 async def lock_subscriptions(session: AsyncSession, user_id: UUID) -> list[Subscription]:

@@ -22,6 +22,7 @@ async def get_daily_entry(
     service = DailyEntryService(
         dependencies=dependencies,
         generation_timeout_seconds=settings.llm.timeout_seconds if settings.llm.base_url else 0,
+        uses_pregeneration=settings.llm.base_url is not None and user.auth_provider == "apple",
         user=user,
         zone=zone,
         request=request,

@@ -21,6 +21,8 @@ from manhal.dependencies import Dependencies
 from manhal.errors import InvalidRequestError
 from manhal.generation.daily_text import DailyText
 from manhal.generation.errors import GenerationError
+from manhal.pregeneration.job import PREGENERATE_TEXT_JOB
+from manhal.pregeneration.repository import load_pregenerated_text
 from manhal.quota.errors import QuotaExceededError
 from manhal.quota.reservation import reserve_ai_call
 
@@ -39,6 +41,7 @@ class DailyEntryService:
 
     dependencies: Dependencies
     generation_timeout_seconds: float
+    uses_pregeneration: bool
     user: User
     zone: ZoneInfo
     request: DailyRequest
@@ -109,6 +112,8 @@ class DailyEntryService:
                     return None
                 if text:
                     await reservation.confirm_in_transaction(session)
+        if text and self.uses_pregeneration:
+            await self.dependencies.job_queue.enqueue(PREGENERATE_TEXT_JOB.name, self.user.id)
         return build_entry(lease.selection, self._key.language, text)
 
     async def _generate_text(self, lease: Lease) -> DailyText | None:
@@ -116,6 +121,10 @@ class DailyEntryService:
             context = build_daily_context(
                 self.dependencies.corpus, self.request, lease, self._worry_situations
             )
+            if self.uses_pregeneration:
+                database = self.dependencies.database
+                if text := await load_pregenerated_text(database, self.user.id, context):
+                    return text
             return await self.dependencies.generator.generate_daily(context)
         except GenerationError as error:
             logger.warning("daily_generation_failed", reason=error.message)

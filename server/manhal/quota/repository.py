@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.quota.day import QuotaDay, advance_day, start_day
 from manhal.quota.models import QuotaReservation, QuotaUsage
+from manhal.realtime.events import EventType, publish_event
 
 
 async def load_day(session: AsyncSession, user_id: UUID, *, lock: bool) -> QuotaDay | None:
@@ -42,6 +43,7 @@ async def lock_current_day(
 async def save_day(session: AsyncSession, user_id: UUID, day: QuotaDay) -> None:
     """Every change of a user's usage passes through here. The caller holds the row lock."""
     await session.execute(update(QuotaUsage).filter_by(user_id=user_id).values(**asdict(day)))
+    await publish_event(session, user_id, EventType.USAGE)
 
 
 async def count_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> int:

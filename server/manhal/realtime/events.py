@@ -1,0 +1,32 @@
+"""Events tell a user's devices what to fetch again. They carry none of the user's data."""
+
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from manhal.schemas import ApiModel
+
+CHANNEL = "user_events"
+
+
+class EventType(StrEnum):
+    READY = "ready"
+    SYNC = "sync"
+    ENTITLEMENT = "entitlement"
+    USAGE = "usage"
+
+
+class Event(ApiModel):
+    type: EventType
+    # Lets a device whose cursor has reached it skip a `sync` event.
+    revision: int | None = None
+
+
+async def publish_event(
+    session: AsyncSession, user_id: UUID, event_type: EventType, revision: int | None = None
+) -> None:
+    """PostgreSQL delivers the event to every server process when `session` commits."""
+    event = Event(type=event_type, revision=revision).model_dump_json(exclude_none=True)
+    await session.execute(select(func.pg_notify(CHANNEL, f"{user_id} {event}")))

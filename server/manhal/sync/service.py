@@ -1,0 +1,71 @@
+from uuid import UUID
+
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from manhal.auth.models import User
+from manhal.auth.service import lock_user
+from manhal.errors import ApiError, ErrorCode
+from manhal.realtime.events import EventType, publish_event
+from manhal.sync import repository
+from manhal.sync.repository import Page, RecordKey
+from manhal.sync.schemas import ChangeResult, ChangeStatus, SyncChange, SyncRequest, SyncResponse
+from manhal.sync.validation import RejectedChangeError, serialize_change
+from manhal.sync.versions import Version, build_version, describe_version, find_result_without_write
+
+
+class SignInRequiredError(ApiError):
+    status_code = 403
+    code = ErrorCode.SIGN_IN_REQUIRED
+
+
+async def exchange_changes(session: AsyncSession, user: User, request: SyncRequest) -> SyncResponse:
+    if user.auth_provider == "guest":
+        raise SignInRequiredError("A guest's records stay on the phone.")
+    if not request.changes:
+        page = await repository.load_page(session, user.id, request.cursor)
+        return _build_response(page, _get_page_cursor(page, request.cursor), [])
+
+    # Revisions then commit in order, so a cursor never passes one that is yet to appear.
+    await lock_user(session, user.id)
+    previous_revision = await repository.load_latest_revision(session, user.id)
+    results, revision = await _apply_changes(session, user.id, request.changes, previous_revision)
+    # The caller already holds what it has just written, so the page ends before that.
+    page = await repository.load_page(session, user.id, request.cursor, previous_revision)
+    cursor = _get_page_cursor(page, request.cursor) if page.has_more else revision
+    return _build_response(page, cursor, results)
+
+
+async def _apply_changes(
+    session: AsyncSession, user_id: UUID, changes: list[SyncChange], revision: int
+) -> tuple[list[ChangeResult], int]:
+    """Return each change's result, and the user's revision after the writes."""
+    keys = [(change.collection, change.id) for change in changes]
+    stored_versions = await repository.load_versions(session, user_id, keys)
+    new_versions: dict[RecordKey, Version] = {}
+    results = []
+    for key, change in zip(keys, changes, strict=True):
+        try:
+            data = serialize_change(change)
+        except RejectedChangeError as error:
+            results.append(ChangeResult(status=ChangeStatus.REJECTED, message=str(error)))
+            continue
+        stored = new_versions.get(key) or stored_versions.get(key)
+        result = find_result_without_write(change, stored)
+        if result is None:
+            revision += 1
+            new_versions[key] = build_version(change, data, stored, revision)
+            result = ChangeResult(status=ChangeStatus.ACCEPTED, revision=revision)
+        results.append(result)
+    if new_versions:
+        await repository.save_versions(session, user_id, new_versions.values())
+        await publish_event(session, user_id, EventType.SYNC, revision)
+    return results, revision
+
+
+def _get_page_cursor(page: Page, request_cursor: int) -> int:
+    return page.versions[-1].revision if page.versions else request_cursor
+
+
+def _build_response(page: Page, cursor: int, results: list[ChangeResult]) -> SyncResponse:
+    changes = [describe_version(version) for version in page.versions]
+    return SyncResponse(cursor=cursor, changes=changes, has_more=page.has_more, results=results)

@@ -15,8 +15,11 @@ export interface Dua {
   translation: string;
 }
 
+// A range inside a quotation starts or ends with half of that quotation's punctuation.
+const EDGE_PUNCTUATION = /^[\s"“«'‘]+|[\s"”»,;:،؛]+$|["”»](?=[.!۔।]$)/g;
+
 function sliceWords(text: string, [start, end]: [number, number]): string {
-  return text.split(' ').slice(start, end).join(' ');
+  return text.split(' ').slice(start, end).join(' ').replace(EDGE_PUNCTUATION, '');
 }
 
 /** Returns the supplication's own words, or null for an id that this release does not know. */

@@ -1,3 +1,2 @@
 export { ReminderScheduler } from './ReminderScheduler';
-export { ReminderSection } from './ReminderSection';
-export { useRequestReminderPermission } from './useRequestReminderPermission';
+export { ReminderControls } from './ReminderControls';

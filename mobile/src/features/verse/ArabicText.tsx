@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { AppText, type AppTextProps } from '@/components';
-import type { Profile } from '@/features/profile';
 import { getQuranFontStyle } from '@/theme';
 
 import { useReadingPreferences } from './readingPreferences';
@@ -9,12 +8,11 @@ import { useReadingPreferences } from './readingPreferences';
 interface ArabicTextProps extends AppTextProps {
   /** Multiplies the user's chosen size. */
   scale?: number;
-  draft?: Partial<Profile>;
 }
 
 /** Quran text in the user's font and size. Its children must come from the corpus. */
-export function ArabicText({ scale = 1, draft, style, ...rest }: ArabicTextProps): ReactElement {
-  const { quranFont, arabicFontSize } = useReadingPreferences(draft);
+export function ArabicText({ scale = 1, style, ...rest }: ArabicTextProps): ReactElement {
+  const { quranFont, arabicFontSize } = useReadingPreferences();
   return (
     <AppText
       language="ar"

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { AppText, Column } from '@/components';
-import type { Profile } from '@/features/profile';
 import { getArabicText, getTranslation, getTransliteration, type VerseKey } from '@/quran';
 import type { TextAlignment } from '@/theme';
 
@@ -14,17 +13,15 @@ interface VerseTextProps {
   align?: TextAlignment;
   /** Smaller, for a card in a list. */
   isCompact?: boolean;
-  /** Overrides the stored profile, for a live preview. */
-  draft?: Partial<Profile>;
 }
 
 /** A whole verse with its translation and credit, arranged by the user's reading preferences. */
-export function VerseText({ verseKey, align, isCompact, draft }: VerseTextProps): ReactElement {
-  const { translationLanguage, isArabicFirst, showsTransliteration } = useReadingPreferences(draft);
+export function VerseText({ verseKey, align, isCompact }: VerseTextProps): ReactElement {
+  const { translationLanguage, isArabicFirst, showsTransliteration } = useReadingPreferences();
 
   const original = (
     <Column gap="xs">
-      <ArabicText align={align} scale={isCompact ? 0.85 : 1} draft={draft}>
+      <ArabicText align={align} scale={isCompact ? 0.85 : 1}>
         {getArabicText(verseKey)}
       </ArabicText>
       {showsTransliteration && !isCompact && (

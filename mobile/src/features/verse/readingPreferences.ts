@@ -17,9 +17,8 @@ export interface ReadingPreferences {
   showsTransliteration: boolean;
 }
 
-/** `draft` overrides the stored profile, for a live preview. */
-export function useReadingPreferences(draft?: Partial<Profile>): ReadingPreferences {
-  const profile = { ...useProfile(), ...draft };
+export function useReadingPreferences(): ReadingPreferences {
+  const profile = useProfile();
   return {
     translationLanguage: profile.translationLanguage ?? profile.uiLanguage,
     quranFont: profile.quranFont,

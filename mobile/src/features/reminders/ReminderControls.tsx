@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
 
-export function ReminderSection(): ReactElement | null {
+export function ReminderControls(): ReactElement | null {
   return null;
 }

@@ -1,5 +1,22 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function CrisisNotice(_props: { text: string }): ReactElement | null {
-  return null;
+import { AppText, Card, Icon, Row } from '@/components';
+
+import { isCrisisText } from './crisis';
+
+/** Appears when `text` speaks of self-harm or danger. The check runs on the phone. */
+export function CrisisNotice({ text }: { text: string }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!isCrisisText(text)) return null;
+
+  return (
+    <Card tone="band" role="alert" testID="crisis-notice">
+      <Row>
+        <Icon name="heart" size={18} color="flame" />
+        <AppText variant="bodyStrong">{t('safety.title')}</AppText>
+      </Row>
+      <AppText variant="small">{t('safety.message')}</AppText>
+    </Card>
+  );
 }

@@ -1,1 +1,2 @@
+export { isCrisisText } from './crisis';
 export { CrisisNotice } from './CrisisNotice';

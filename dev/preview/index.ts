@@ -3,21 +3,31 @@ import { deviceClock } from '@/services/device/clock';
 import { deviceNetwork } from '@/services/device/network';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createPreviewAudioPlayer } from './audioPlayer';
+import { previewAudioStore } from './audioStore';
+import { previewFileSharing } from './fileSharing';
+import { previewPhotoLibrary } from './photoLibrary';
 import { PreviewDirectionRoot } from './PreviewDirectionRoot';
 import { PreviewTimePicker } from './PreviewTimePicker';
 import { previewSecretStore } from './secretStore';
 import { installPreviewStyles } from './styles';
+import { previewViewCapture } from './viewCapture';
 
 /** The services of the browser preview. */
 export function createPreviewServices(apiUrl: string): Services {
   installPreviewStyles();
   return {
+    audioPlayer: createPreviewAudioPlayer(),
+    audioStore: previewAudioStore,
     clock: deviceClock,
     DirectionRoot: PreviewDirectionRoot,
+    fileSharing: previewFileSharing,
     http: { baseUrl: apiUrl, fetch: (url, init) => window.fetch(url, init) },
     keyValueStore: AsyncStorage,
     network: deviceNetwork,
+    photoLibrary: previewPhotoLibrary,
     secretStore: previewSecretStore,
     TimePicker: PreviewTimePicker,
+    viewCapture: previewViewCapture,
   };
 }

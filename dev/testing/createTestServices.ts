@@ -3,6 +3,7 @@ import { DeviceDirectionRoot } from '@/services/device/DeviceDirectionRoot';
 
 import { fetchFromStandIn } from '../api';
 import { applyStandIns } from '../standIns';
+import { createMediaServices } from './mediaServices';
 import { createMemoryKeyValueStore, createMemorySecretStore } from './memoryStores';
 import { buildStorageEntries, type Seed } from './seed';
 
@@ -11,6 +12,7 @@ const API_URL = 'https://api.test';
 /** In-memory services on the API stand-in. The clock is Jest's. */
 export function createTestServices(seed: Seed = {}): Services {
   return applyStandIns({
+    ...createMediaServices(),
     clock: { getNow: () => new Date(), getTimeZone: () => 'UTC' },
     DirectionRoot: DeviceDirectionRoot,
     http: {

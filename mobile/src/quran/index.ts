@@ -1,3 +1,4 @@
+export * from './divisions';
 export { getDua, type Dua } from './duas';
 export * from './names';
 export * from './text';

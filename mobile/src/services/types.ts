@@ -1,18 +1,28 @@
+import type { AudioPlayer } from './audioPlayer';
+import type { AudioStore } from './audioStore';
 import type { Clock } from './clock';
 import type { DirectionRoot } from './directionRoot';
+import type { FileSharing } from './fileSharing';
 import type { Http } from './http';
 import type { KeyValueStore } from './keyValueStore';
 import type { Network } from './network';
+import type { PhotoLibrary } from './photoLibrary';
 import type { SecretStore } from './secretStore';
 import type { TimePicker } from './timePicker';
+import type { ViewCapture } from './viewCapture';
 
 /** Everything the app takes from its device. The entry point supplies the implementations. */
 export interface Services {
+  audioPlayer: AudioPlayer;
+  audioStore: AudioStore;
   clock: Clock;
   DirectionRoot: DirectionRoot;
+  fileSharing: FileSharing;
   http: Http;
   keyValueStore: KeyValueStore;
   network: Network;
+  photoLibrary: PhotoLibrary;
   secretStore: SecretStore;
   TimePicker: TimePicker;
+  viewCapture: ViewCapture;
 }

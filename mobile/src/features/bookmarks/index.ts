@@ -1,2 +1,3 @@
+export { bookmarkCollection } from './bookmark';
 export { BookmarkButton } from './BookmarkButton';
 export { BookmarkList } from './BookmarkList';

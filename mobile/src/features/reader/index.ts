@@ -1,1 +1,2 @@
+export { VerseDetailScreen } from './detail/VerseDetailScreen';
 export { QuranScreen } from './QuranScreen';

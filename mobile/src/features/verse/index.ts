@@ -3,4 +3,5 @@ export { useReadingPreferences, type ReadingPreferences } from './readingPrefere
 export { describeEdition, TranslationCredit } from './TranslationCredit';
 export { useOpenVerse } from './useOpenVerse';
 export { VerseCard } from './VerseCard';
+export { VerseNotFoundScreen } from './VerseNotFoundScreen';
 export { VerseText } from './VerseText';

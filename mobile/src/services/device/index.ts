@@ -1,21 +1,31 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../types';
+import { createDeviceAudioPlayer } from './audioPlayer';
+import { deviceAudioStore } from './audioStore';
 import { deviceClock } from './clock';
 import { DeviceDirectionRoot } from './DeviceDirectionRoot';
 import { DeviceTimePicker } from './DeviceTimePicker';
+import { deviceFileSharing } from './fileSharing';
 import { createDeviceHttp } from './http';
 import { deviceNetwork } from './network';
+import { devicePhotoLibrary } from './photoLibrary';
 import { deviceSecretStore } from './secretStore';
+import { deviceViewCapture } from './viewCapture';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
+    audioPlayer: createDeviceAudioPlayer(),
+    audioStore: deviceAudioStore,
     clock: deviceClock,
     DirectionRoot: DeviceDirectionRoot,
+    fileSharing: deviceFileSharing,
     http: createDeviceHttp(apiUrl),
     keyValueStore: AsyncStorage,
     network: deviceNetwork,
+    photoLibrary: devicePhotoLibrary,
     secretStore: deviceSecretStore,
     TimePicker: DeviceTimePicker,
+    viewCapture: deviceViewCapture,
   };
 }

@@ -1,0 +1,14 @@
+import type { View } from 'react-native';
+
+export interface CaptureOptions {
+  fileName: string;
+  /** In pixels. */
+  width: number;
+  /** In pixels. */
+  height: number;
+}
+
+export interface ViewCapture {
+  /** Draws `view` into a temporary PNG file and returns its URI. */
+  captureView(view: View, options: CaptureOptions): Promise<string>;
+}

@@ -1,1 +1,3 @@
+export { AboutScreen } from './AboutScreen';
+export { PersonalizationScreen } from './PersonalizationScreen';
 export { SettingsScreen } from './SettingsScreen';

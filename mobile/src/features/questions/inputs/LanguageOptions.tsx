@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { LANGUAGE_CODES, LANGUAGES, type Language } from '@/i18n';
+
+import { OptionList } from './OptionList';
+
+interface LanguageOptionsProps {
+  value: Language;
+  onChange(language: Language): void;
+}
+
+/** The nine languages, each in its own name and script. */
+export function LanguageOptions({ value, onChange }: LanguageOptionsProps): ReactElement {
+  const options = LANGUAGE_CODES.map((code) => ({
+    value: code,
+    label: LANGUAGES[code].nativeName,
+    labelLanguage: code,
+  }));
+  return <OptionList prefersGrid options={options} selectedValues={[value]} onSelect={onChange} />;
+}

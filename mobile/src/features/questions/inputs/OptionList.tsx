@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { OptionCard, Row, type IconName } from '@/components';
+import type { Language } from '@/i18n';
+
+// Below this width, in points at the user's font scale, two columns would break long words.
+const MIN_GRID_WIDTH = 360;
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  labelLanguage?: Language;
+  description?: string;
+  icon?: IconName;
+  isDisabled?: boolean;
+}
+
+interface OptionListProps<Value> {
+  options: Option<Value>[];
+  selectedValues: readonly Value[];
+  onSelect(value: Value): void;
+  isMultiple?: boolean;
+  prefersGrid?: boolean;
+}
+
+export function OptionList<Value>(props: OptionListProps<Value>): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const isGrid = props.prefersGrid && width / fontScale >= MIN_GRID_WIDTH;
+
+  return (
+    <Row wrap align="stretch" role={props.isMultiple ? 'group' : 'radiogroup'}>
+      {props.options.map(({ value, ...option }) => (
+        <OptionCard
+          key={String(value)}
+          role={props.isMultiple ? 'checkbox' : 'radio'}
+          isSelected={props.selectedValues.includes(value)}
+          isCompact={isGrid}
+          onPress={() => props.onSelect(value)}
+          style={{ flexGrow: 1, flexBasis: isGrid ? '45%' : '100%' }}
+          testID={`option-${String(value)}`}
+          {...option}
+        />
+      ))}
+    </Row>
+  );
+}

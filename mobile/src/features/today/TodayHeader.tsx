@@ -1,0 +1,69 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Column, Icon, IconButton, Row, Touchable } from '@/components';
+import { computeStreak, useActiveDates } from '@/features/activity';
+import { useProfile } from '@/features/profile';
+import { useFormatter } from '@/i18n';
+import { shiftDate, type LocalDate } from '@/lib/localDate';
+import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
+
+export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate, formatHijriDate, formatNumber } = useFormatter();
+  const router = useRouter();
+  const styles = useStyles();
+  const { name, hijriOffsetDays } = useProfile();
+  const streak = computeStreak(useActiveDates() ?? []).current;
+  const dates = [
+    formatDate(today, 'weekdayDayMonth'),
+    formatHijriDate(shiftDate(today, hijriOffsetDays)),
+  ];
+
+  return (
+    <Column gap="none" style={styles.header}>
+      <AppText variant="caption" color="secondaryText" testID="today-date">
+        {dates.filter(Boolean).join(' · ')}
+      </AppText>
+      <Row>
+        <Column fill>
+          <AppText role="heading" variant="title" size={26}>
+            {name ? t('today.greetingNamed', { name }) : t('today.greeting')}
+          </AppText>
+        </Column>
+        <Touchable
+          role="button"
+          aria-label={t('today.streak', { days: t('common.dayCount', { count: streak }) })}
+          onPress={() => router.navigate('/library')}
+          style={styles.streak}
+          testID="streak"
+        >
+          <Icon name="flame" size={18} color={streak > 0 ? 'flame' : 'secondaryText'} />
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.3} testID="streak-count">
+            {formatNumber(streak)}
+          </AppText>
+        </Touchable>
+        <IconButton
+          icon="user"
+          label={t('settings.title')}
+          onPress={() => router.push('/settings')}
+          testID="open-settings"
+        />
+      </Row>
+    </Column>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  header: { marginTop: spacing.xs, marginBottom: -spacing.sm },
+  streak: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.round,
+    backgroundColor: colors.band,
+  },
+}));

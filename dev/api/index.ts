@@ -1,3 +1,4 @@
+import { respondWithTestAudio } from './audio';
 import { authRoutes } from './auth';
 import { dailyRoutes } from './daily';
 import { respondWithError, type StandInRoutes } from './responses';
@@ -9,6 +10,7 @@ const ROUTES: StandInRoutes = {
 
 /** The API stand-in: canned answers that need no server. */
 export async function fetchFromStandIn(path: string, init?: RequestInit): Promise<Response> {
+  if (path.startsWith('/audio/')) return respondWithTestAudio();
   const respond = ROUTES[`${init?.method?.toUpperCase() ?? 'GET'} ${path}`];
   const body = typeof init?.body === 'string' ? JSON.parse(init.body) : undefined;
   return respond ? respond(body as never) : respondWithError(404, 'not_found');

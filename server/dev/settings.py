@@ -9,12 +9,16 @@ from manhal.audio.settings import AudioSettings
 from manhal.auth.settings import AuthSettings
 from manhal.corpus.settings import CorpusSettings
 from manhal.http.settings import RateLimitSettings
+from manhal.search.settings import SearchSettings
 from manhal.settings import Settings
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[1]
 DATA_DIRECTORY = SERVER_DIRECTORY / ".data"
 CORPUS_DIRECTORY = Path(os.environ.get("CORPUS_DIRECTORY") or SERVER_DIRECTORY.parent / "corpus")
 AUDIO_DIRECTORY = Path(os.environ.get("AUDIO_DIRECTORY") or DATA_DIRECTORY / "audio")
+SEARCH_SETTINGS = SearchSettings(
+    index_directory=Path(os.environ.get("SEARCH_INDEX_DIRECTORY") or DATA_DIRECTORY / "search")
+)
 
 LIFTED_RATE = "1000000/second"
 LIFTED_RATE_LIMITS = RateLimitSettings(
@@ -39,4 +43,5 @@ def build_dev_settings() -> Settings:
         corpus=CorpusSettings(directory=CORPUS_DIRECTORY),
         database=get_database_settings(),
         rate_limit=LIFTED_RATE_LIMITS,
+        search=SEARCH_SETTINGS,
     )

@@ -19,6 +19,7 @@ from manhal.http.operation_ids import build_operation_id
 from manhal.http.request_log import RequestLogMiddleware
 from manhal.quota.router import router as quota_router
 from manhal.realtime.router import router as realtime_router
+from manhal.search.router import router as search_router
 from manhal.settings import Settings
 from manhal.sync.router import router as sync_router
 
@@ -35,6 +36,7 @@ ROUTERS: list[APIRouter] = [
     health_router,
     quota_router,
     realtime_router,
+    search_router,
     sync_router,
 ]
 
@@ -47,6 +49,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
             stack.push_async_callback(dependencies.event_hub.close)
             # Reading the pool here makes a missing corpus fail the start instead of a request.
             load_pool(dependencies.corpus)
+            dependencies.search.warm_up()
             yield
 
     app = create_routed_app()

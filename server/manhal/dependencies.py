@@ -21,6 +21,7 @@ from manhal.http.rate_limiter import RateLimiter
 from manhal.jobs.broker import create_celery_app
 from manhal.jobs.queue import JobQueue
 from manhal.realtime.hub import EventHub
+from manhal.search.service import SearchService
 from manhal.search.situations import SituationMatcher
 from manhal.settings import Settings
 
@@ -37,6 +38,7 @@ class Dependencies:
     job_queue: JobQueue
     generator: GuidanceGenerator
     rate_limiter: RateLimiter
+    search: SearchService
     situation_matcher: SituationMatcher
     store_gateways: StoreGateways
 
@@ -44,6 +46,7 @@ class Dependencies:
 def build_dependencies(settings: Settings) -> Dependencies:
     corpus = Corpus(settings.corpus.directory)
     database = Database(settings.database)
+    situation_matcher = SituationMatcher(corpus)
     return Dependencies(
         apple_sign_in=build_apple_sign_in(settings.apple_sign_in),
         audio_library=RecitationLibrary(settings.audio),
@@ -53,7 +56,8 @@ def build_dependencies(settings: Settings) -> Dependencies:
         job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),
         generator=build_generator(settings.llm, corpus),
         rate_limiter=RateLimiter(settings.rate_limit.storage_url),
-        situation_matcher=SituationMatcher(corpus),
+        search=SearchService(settings.search, corpus, situation_matcher),
+        situation_matcher=situation_matcher,
         store_gateways=build_store_gateways(settings.app_store, settings.google_play),
     )
 

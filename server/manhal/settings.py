@@ -9,6 +9,7 @@ from manhal.database.settings import DatabaseSettings
 from manhal.generation.settings import LlmSettings
 from manhal.http.settings import RateLimitSettings
 from manhal.jobs.settings import JobSettings
+from manhal.search.settings import SearchSettings
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -25,3 +26,4 @@ class Settings:
     jobs: JobSettings = field(default_factory=JobSettings)
     llm: LlmSettings = field(default_factory=LlmSettings)
     rate_limit: RateLimitSettings = field(default_factory=RateLimitSettings)
+    search: SearchSettings = field(default_factory=SearchSettings)

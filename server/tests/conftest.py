@@ -10,7 +10,7 @@ import pytest
 import structlog
 
 from dev.database import create_temporary_database
-from dev.settings import CORPUS_DIRECTORY, LIFTED_RATE_LIMITS
+from dev.settings import CORPUS_DIRECTORY, LIFTED_RATE_LIMITS, SEARCH_SETTINGS
 from manhal.app import create_app
 from manhal.auth.settings import AuthSettings
 from manhal.corpus.corpus import Corpus
@@ -46,6 +46,7 @@ def base_settings(database_settings):
         database=database_settings,
         llm=LlmSettings(base_url=None, model=None),
         rate_limit=LIFTED_RATE_LIMITS,
+        search=SEARCH_SETTINGS,
     )
 
 

@@ -7,6 +7,9 @@ from manhal.schemas import ApiModel
 from manhal.search.folding import Folding
 from manhal.search.stemming import create_stemmer
 
+# Function words are indexed only as halves of word pairs.
+FUNCTION_TERM_PREFIX = "_"
+
 
 class QueryWords(ApiModel):
     """One language's entry of `query-words.json`. Each value is a space-separated word list."""
@@ -16,6 +19,8 @@ class QueryWords(ApiModel):
     framing: str
     first_person: str
     question: str
+    feeling: str
+    first_person_suffixes: str
 
 
 class Analyzer:
@@ -29,6 +34,11 @@ class Analyzer:
         self.framing_words = frozenset(folding.split_words(query_words.framing))
         self.first_person_words = frozenset(folding.split_words(query_words.first_person))
         self.question_words = frozenset(folding.split_words(query_words.question))
+        self.feeling_words = frozenset(folding.split_words(query_words.feeling))
+        self.first_person_suffixes = tuple(folding.split_words(query_words.first_person_suffixes))
+
+    def get_term(self, word: str) -> str:
+        return FUNCTION_TERM_PREFIX + word if word in self.function_words else self.stem_word(word)
 
     def stem_content_words(self, words: Iterable[str]) -> list[str]:
         return [self.stem_word(word) for word in words if word not in self.function_words]

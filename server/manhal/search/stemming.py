@@ -27,7 +27,7 @@ class AffixRules:
 AFFIX_RULES = {
     Language.AR: AffixRules(
         prefixes="وبال وال بال كال فال ولل لل ال و",
-        suffixes="هما كما ها هم هن كم نا ان ات ون ين وا يه ته ه ي ا",
+        suffixes="هما كما ها هم هن كم نا ون ين وا ا",
         max_suffix_count=1,
         min_stem_length=3,
     ),

@@ -1,0 +1,119 @@
+"""Expands one stem of a query into a relevance for every verse."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from manhal.corpus.identifiers import Language
+from manhal.search.arrays import (
+    FloatArray,
+    IntArray,
+    compute_idf,
+    find_top_indexes,
+    sum_rows,
+    take_row_maximum,
+)
+from manhal.search.index.model import SearchModel
+from manhal.search.layout import VerseLayout
+from manhal.search.query import Query
+
+SYNONYM_WEIGHT = 0.6
+TRANSLATION_COUNT = 3
+TRANSLATION_WEIGHT = 0.8
+MIN_TRANSLATION_COSINE = 0.3
+MIN_RELATIVE_TRANSLATION_COSINE = 0.75
+
+MAX_EVIDENCE_VERSE_COUNT = 200
+ASSOCIATED_TERM_COUNT = 20
+ASSOCIATION_WEIGHT = 0.5
+ASSOCIATION_SATURATION = 0.2
+# Added to squared norms, so that one shared verse does not make two rare terms equivalent.
+COSINE_SHRINKAGE = 0.7
+FULL_COHERENCE = 0.3
+COHERENCE_EXPONENT = 0.3
+
+NEIGHBOR_WEIGHT = 0.3
+PASSAGE_WEIGHT = 0.3
+# Below 1, matching every stem weakly beats matching a few strongly.
+RELEVANCE_EXPONENT = 0.7
+
+
+@dataclass(frozen=True)
+class Concept:
+    weight: float
+    # From 0 to 1, per verse.
+    relevance: FloatArray
+    # The terms that stand for the stem, in any language.
+    term_ids: frozenset[int]
+
+
+def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict[int, float]:
+    """English has the most texts, so a modern word reaches more verses through its translation."""
+    occurrences = take_row_maximum(model.term_parallel_texts, variants)
+    rows = np.flatnonzero(occurrences)
+    products = sum_rows(model.parallel_text_english_terms, rows, occurrences[rows])
+    cosines = compute_cosines(products, occurrences, model.english_parallel_squared_norms)
+    minimum = max(MIN_TRANSLATION_COSINE, MIN_RELATIVE_TRANSLATION_COSINE * float(cosines.max()))
+    return {
+        int(term_id): TRANSLATION_WEIGHT * float(cosines[term_id]) ** 0.5
+        for term_id in find_top_indexes(cosines, TRANSLATION_COUNT)
+        if cosines[term_id] > minimum
+    }
+
+
+def compute_cosines(
+    products: FloatArray, vector: FloatArray, squared_norms: FloatArray
+) -> FloatArray:
+    squared_norm = float(np.square(vector).sum())
+    cosines: FloatArray = products / np.sqrt(
+        (squared_norms + COSINE_SHRINKAGE) * (squared_norm + COSINE_SHRINKAGE)
+    )
+    return cosines
+
+
+def find_associated_terms(model: SearchModel, matches: FloatArray) -> tuple[IntArray, FloatArray]:
+    """Return the terms of all languages that occur in the same verses, with their cosines."""
+    rows = find_top_indexes(matches, MAX_EVIDENCE_VERSE_COUNT)
+    products = sum_rows(model.verse_terms, rows, matches[rows])
+    cosines = compute_cosines(products, matches[rows], model.term_squared_norms)
+    term_ids = find_top_indexes(cosines, ASSOCIATED_TERM_COUNT)
+    return term_ids, cosines[term_ids]
+
+
+def expand_stem(
+    model: SearchModel, layout: VerseLayout, variants: dict[int, float], synonyms: list[list[int]]
+) -> Concept:
+    matches = take_row_maximum(model.term_verses, variants)
+    for synonym in synonyms:
+        words = [take_row_maximum(model.term_verses, {word: SYNONYM_WEIGHT}) for word in synonym]
+        matches = np.maximum(matches, np.min(words, axis=0))
+    relevance = (1 - ASSOCIATION_WEIGHT) * matches
+    associated_ids, cosines = find_associated_terms(model, matches)
+    # A word that names a subject is translated consistently; a filler word is not.
+    coherence = float(cosines.mean()) if len(cosines) else 0.0
+    if coherence:
+        support = sum_rows(model.term_verses, associated_ids, cosines / cosines.sum())
+        support *= (0.5 + ASSOCIATION_SATURATION) / (support + ASSOCIATION_SATURATION)
+        relevance += ASSOCIATION_WEIGHT * min(1, coherence / FULL_COHERENCE) * support
+    neighbors = layout.sum_neighbors(2 * relevance**2)
+    passages = take_row_maximum(model.term_passages, variants)[layout.passage_indexes]
+    context = NEIGHBOR_WEIGHT * neighbors / (1 + neighbors) + PASSAGE_WEIGHT * passages
+    relevance += (1 - relevance) * context
+    return Concept(
+        weight=float(compute_idf(matches.sum())) * (coherence + 0.05) ** COHERENCE_EXPONENT,
+        relevance=relevance**RELEVANCE_EXPONENT,
+        term_ids=frozenset([*variants, *associated_ids[cosines > FULL_COHERENCE].tolist()]),
+    )
+
+
+def expand_query(model: SearchModel, layout: VerseLayout, query: Query) -> list[Concept]:
+    concepts = []
+    synonyms_by_stem = dict(
+        zip(query.stems, query.vocabulary.find_synonyms(query.stems), strict=True)
+    )
+    for stem, synonyms in synonyms_by_stem.items():
+        variants = query.vocabulary.weigh_variants(stem)
+        if query.language != Language.EN:
+            variants |= translate_to_english(model, variants)
+        concepts.append(expand_stem(model, layout, variants, synonyms))
+    return concepts

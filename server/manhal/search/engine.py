@@ -1,0 +1,92 @@
+"""Runs a query against the loaded model."""
+
+from dataclasses import dataclass
+from itertools import pairwise
+
+import numpy as np
+
+from manhal.corpus.corpus import Corpus
+from manhal.corpus.identifiers import Language
+from manhal.search.analyzer import load_analyzers
+from manhal.search.arrays import FloatArray
+from manhal.search.concepts import expand_query
+from manhal.search.index.model import SearchModel
+from manhal.search.index.sources import read_synonyms
+from manhal.search.layout import VerseLayout
+from manhal.search.personal import GENERAL_SITUATION, is_personal, score_situation_verses
+from manhal.search.phrases import PhraseFinder
+from manhal.search.query import detect_language, parse_query
+from manhal.search.ranking import apply_feedback, score_coverage, score_similarity, select_verses
+from manhal.search.situations import SituationMatcher
+from manhal.search.vocabulary import Vocabulary
+
+# Below this, no verse expresses enough of the query, and any result would be noise.
+MIN_COVERAGE = 0.3
+# A shorter exact phrase ("my mother") can be personal as well.
+MIN_QUOTATION_WORD_COUNT = 4
+PERSONAL_TEXT_WEIGHT = 0.2
+
+
+@dataclass(frozen=True)
+class Ranking:
+    scores: FloatArray
+    quoted_verses: list[int]
+    is_personal: bool
+    # The terms that stand for the query, for highlighting.
+    term_ids: frozenset[int]
+
+
+class SearchEngine:
+    def __init__(self, corpus: Corpus, model: SearchModel, matcher: SituationMatcher) -> None:
+        self._library = corpus.library
+        self._model = model
+        self._matcher = matcher
+        self._phrases = PhraseFinder(model)
+        self.layout = VerseLayout(corpus)
+        terms = model.term_text.tobytes().decode().split("\n")
+        analyzers = load_analyzers(corpus.library.directory)
+        self.vocabularies = {
+            language: Vocabulary(
+                model,
+                analyzers[language],
+                {terms[term_id]: term_id for term_id in range(start, end)},
+                read_synonyms(corpus, language),
+            )
+            for language, (start, end) in zip(
+                Language, pairwise(model.language_offsets), strict=True
+            )
+        }
+
+    def rank_verses(self, text: str, interface_language: Language) -> Ranking:
+        words = self.vocabularies[interface_language].analyzer.split_words(text)
+        language = detect_language(words, interface_language, self.vocabularies, self._model)
+        query = parse_query(text, self.vocabularies[language])
+        concepts = expand_query(self._model, self.layout, query)
+        term_ids = frozenset[int]().union(*(concept.term_ids for concept in concepts))
+        coverage = score_coverage(self._model, query, concepts)
+        best_coverage = float(coverage.max())
+        scores = apply_feedback(self._model, self.layout, coverage)
+        quoted_verses = self._phrases.find_verse_indexes(words, language)
+        quoted_verses.sort(key=lambda verse: -scores[verse])
+        is_quotation = bool(quoted_verses) and len(words) >= MIN_QUOTATION_WORD_COUNT
+        matches = self._matcher.match_situations(text, language)
+        if not is_quotation and is_personal(query, matches, best_coverage):
+            comfort = score_situation_verses(self._library, [*matches, GENERAL_SITUATION])
+            scores = comfort + PERSONAL_TEXT_WEIGHT * scores * self.layout.is_in_pool
+            return Ranking(scores, [], True, term_ids)
+        if best_coverage < MIN_COVERAGE:
+            scores = np.zeros_like(scores)
+        return Ranking(scores, quoted_verses, False, term_ids)
+
+    def select_results(self, ranking: Ranking, limit: int, *, is_pool_only: bool) -> list[int]:
+        is_allowed = self.layout.is_in_pool | (not is_pool_only)
+        quoted_verses = [verse for verse in ranking.quoted_verses if is_allowed[verse]]
+        verses = select_verses(ranking.scores * is_allowed, self.layout, limit)
+        return list(dict.fromkeys(quoted_verses + verses))[:limit]
+
+    def find_related_verses(self, verse: int, limit: int, *, is_pool_only: bool) -> list[int]:
+        scores = score_similarity(self._model, np.array([verse]), np.ones(1))
+        scores[self.layout.passage_indexes == self.layout.passage_indexes[verse]] = 0
+        return select_verses(
+            scores * (self.layout.is_in_pool | (not is_pool_only)), self.layout, limit
+        )

@@ -1,0 +1,98 @@
+"""Scores the verses for a query's concepts, and picks the results."""
+
+from itertools import pairwise
+
+import numpy as np
+
+from manhal.search.analyzer import FUNCTION_TERM_PREFIX
+from manhal.search.arrays import (
+    FloatArray,
+    IntArray,
+    compute_dot_products,
+    compute_idf,
+    find_top_indexes,
+    get_row,
+    sum_rows,
+)
+from manhal.search.concepts import Concept
+from manhal.search.index.model import SearchModel, encode_term_pairs
+from manhal.search.layout import VerseLayout
+from manhal.search.query import Query
+
+PAIR_WEIGHT = 0.2
+FUNCTION_PAIR_WEIGHT = 0.1
+
+FEEDBACK_VERSE_COUNT = 8
+FEEDBACK_SHARPNESS = 4
+FEEDBACK_TERM_COUNT = 60
+LATENT_FEEDBACK_WEIGHT = 0.4
+TERM_FEEDBACK_WEIGHT = 0.3
+# A longer verse is more often a complete statement.
+LENGTH_WEIGHT = 0.04
+
+CANDIDATE_COUNT = 150
+MIN_RELATIVE_SCORE = 0.35
+ADJACENCY_PENALTY = 0.5
+ADJACENCY_DECAY = 0.6
+
+
+def score_coverage(model: SearchModel, query: Query, concepts: list[Concept]) -> FloatArray:
+    """Return the weighted share of the query that each verse expresses, with word order a bonus."""
+    scores = np.zeros(model.term_verses.shape[1], np.float32)
+    if not concepts:
+        return scores
+    for concept in concepts:
+        scores += concept.weight * concept.relevance
+    term_ids = query.vocabulary.term_ids
+    for first, second in dict.fromkeys(pairwise(query.terms)):
+        if first not in term_ids or second not in term_ids:
+            continue
+        key = encode_term_pairs(np.array(term_ids[first]), np.array(term_ids[second]))
+        row = int(np.searchsorted(model.pair_keys, key))
+        if row < len(model.pair_keys) and model.pair_keys[row] == key:
+            verses, values = get_row(model.pair_verses, row)
+            weight = FUNCTION_PAIR_WEIGHT if FUNCTION_TERM_PREFIX in first + second else PAIR_WEIGHT
+            scores[verses] += weight * compute_idf(np.array(len(verses) / 2)) * values
+    return scores / sum(concept.weight for concept in concepts)
+
+
+def score_similarity(model: SearchModel, verses: IntArray, weights: FloatArray) -> FloatArray:
+    """Return each verse's similarity to the weighted `verses`, by latent vector and by terms."""
+    centroid = compute_dot_products(model.verse_vectors[verses].T, weights.astype(np.float32))
+    latent = compute_dot_products(model.verse_vectors, centroid / np.linalg.norm(centroid))
+    term_weights = sum_rows(model.verse_terms, verses, weights / weights.sum())
+    candidates = np.flatnonzero((term_weights > 0) & (model.term_frequencies > 1))
+    term_weights = term_weights[candidates] ** 2 * compute_idf(model.term_frequencies[candidates])
+    best = find_top_indexes(term_weights, FEEDBACK_TERM_COUNT)
+    lexical = sum_rows(model.term_verses, candidates[best], term_weights[best])
+    similarity: FloatArray = LATENT_FEEDBACK_WEIGHT * np.maximum(latent, 0)
+    similarity += TERM_FEEDBACK_WEIGHT * lexical / lexical.max()
+    return similarity
+
+
+def apply_feedback(model: SearchModel, layout: VerseLayout, coverage: FloatArray) -> FloatArray:
+    """Raise the verses that resemble the best matches. The best score becomes 1."""
+    if not coverage.any():
+        return coverage
+    scores: FloatArray = coverage / coverage.max()
+    best = find_top_indexes(scores, FEEDBACK_VERSE_COUNT)
+    scores += score_similarity(model, best, scores[best] ** FEEDBACK_SHARPNESS)
+    scores *= 1 + LENGTH_WEIGHT * layout.standardized_lengths
+    scores /= scores.max()
+    return scores
+
+
+def select_verses(scores: FloatArray, layout: VerseLayout, limit: int) -> list[int]:
+    """Pick the best verses one by one, lowering the neighbours of each so that passages vary."""
+    candidates = find_top_indexes(scores, CANDIDATE_COUNT)
+    candidates = candidates[scores[candidates] >= MIN_RELATIVE_SCORE * scores.max()]
+    remaining = scores[candidates]
+    surahs = layout.surah_indexes[candidates]
+    selected = []
+    for _ in range(min(limit, len(candidates))):
+        best = remaining.argmax()
+        selected.append(int(candidates[best]))
+        distances = np.maximum(np.abs(candidates - candidates[best]) - 1, 0)
+        remaining *= 1 - ADJACENCY_PENALTY * (surahs == surahs[best]) * ADJACENCY_DECAY**distances
+        remaining[best] = -np.inf
+    return selected

@@ -1,0 +1,89 @@
+"""What the search route, the daily verse, commentary and chat ask of the index."""
+
+from functools import cached_property
+
+from manhal.corpus.corpus import Corpus
+from manhal.corpus.identifiers import Language
+from manhal.corpus.verse_keys import VERSE_INDEXES, VERSE_KEYS
+from manhal.search.engine import SearchEngine
+from manhal.search.index.cache import ensure_model
+from manhal.search.index.model import load_model
+from manhal.search.references import ReferenceResolver
+from manhal.search.schemas import SearchResult
+from manhal.search.settings import SearchSettings
+from manhal.search.situations import SituationMatcher
+from manhal.search.snippets import cut_snippet, find_matched_words
+
+
+class SearchService:
+    """Each call takes a few milliseconds of CPU. A query may be in any of the nine languages.
+
+    The parts load on first use, so that a process that never searches does not pay for them.
+    """
+
+    def __init__(self, settings: SearchSettings, corpus: Corpus, matcher: SituationMatcher) -> None:
+        self._settings = settings
+        self._corpus = corpus
+        self._matcher = matcher
+
+    @cached_property
+    def _references(self) -> ReferenceResolver:
+        return ReferenceResolver(self._corpus)
+
+    @cached_property
+    def _engine(self) -> SearchEngine:
+        directory = ensure_model(self._corpus.directory, self._settings.index_directory)
+        return SearchEngine(self._corpus, load_model(directory), self._matcher)
+
+    def warm_up(self) -> None:
+        """Load every part, building the index first if it is stale."""
+        self.search("mercy", Language.EN, limit=1)
+
+    def search(self, query: str, language: Language, limit: int) -> list[SearchResult]:
+        verse_keys, term_ids = self._find_matches(query, language, limit, is_pool_only=False)
+        return [self._build_result(key, language, term_ids) for key in verse_keys]
+
+    def find_verse_keys(
+        self, query: str, language: Language, limit: int, *, is_pool_only: bool = False
+    ) -> list[str]:
+        """Return the best verses, or none. A personal query gets only verses of the daily pool."""
+        return self._find_matches(query, language, limit, is_pool_only=is_pool_only)[0]
+
+    def find_related_verse_keys(
+        self, verse_key: str, limit: int, *, is_pool_only: bool = False
+    ) -> list[str]:
+        """Return the verses closest in meaning, from outside the verse's own passage."""
+        index = VERSE_INDEXES[verse_key]
+        verses = self._engine.find_related_verses(index, limit, is_pool_only=is_pool_only)
+        return [VERSE_KEYS[verse] for verse in verses]
+
+    def is_personal_query(self, query: str, language: Language) -> bool:
+        """Return whether `query` tells of the person's own feelings or circumstances."""
+        return self._engine.rank_verses(query, language).is_personal
+
+    def resolve_reference(self, text: str) -> list[str] | None:
+        """Return the verses that the whole of `text` names, or None if it is no reference."""
+        return self._references.resolve_reference(text)
+
+    def _find_matches(
+        self, query: str, language: Language, limit: int, *, is_pool_only: bool
+    ) -> tuple[list[str], frozenset[int]]:
+        referenced_keys = None if is_pool_only else self.resolve_reference(query)
+        if referenced_keys is not None:
+            return referenced_keys[:limit], frozenset()
+        ranking = self._engine.rank_verses(query, language)
+        verses = self._engine.select_results(ranking, limit, is_pool_only=is_pool_only)
+        return [VERSE_KEYS[verse] for verse in verses], ranking.term_ids
+
+    def _build_result(
+        self, verse_key: str, language: Language, term_ids: frozenset[int]
+    ) -> SearchResult:
+        quran = self._corpus.quran
+        is_arabic = language == Language.AR
+        text = (
+            quran.get_arabic(verse_key) if is_arabic else quran.get_translation(verse_key, language)
+        )
+        vocabulary = self._engine.vocabularies[language]
+        matched_words = find_matched_words(text, vocabulary, term_ids)
+        snippet = cut_snippet(text, vocabulary, matched_words)
+        return SearchResult(verse_key=verse_key, snippet=snippet, matched_words=matched_words)

@@ -1,0 +1,32 @@
+"""Cuts the part of a verse that shows why it matched."""
+
+from collections.abc import Container
+
+from manhal.search.vocabulary import Vocabulary
+
+MAX_WORD_COUNT = 40
+LEADING_WORD_COUNT = 8
+ELLIPSIS = "…"
+
+
+def find_matched_words(text: str, vocabulary: Vocabulary, term_ids: Container[int]) -> list[str]:
+    """Return the distinct folded words of `text` whose terms are among `term_ids`."""
+    analyzer = vocabulary.analyzer
+    words = dict.fromkeys(analyzer.split_words(text))
+    return [word for word in words if vocabulary.term_ids.get(analyzer.get_term(word)) in term_ids]
+
+
+def cut_snippet(text: str, vocabulary: Vocabulary, matched_words: list[str]) -> str:
+    """Return `text`, or an excerpt from just before its first match, marked with ellipses."""
+    words = text.split(" ")
+    if len(words) <= MAX_WORD_COUNT:
+        return text
+    split_words = vocabulary.analyzer.split_words
+    matches = (
+        index
+        for index, word in enumerate(words if matched_words else [])
+        if any(part in matched_words for part in split_words(word))
+    )
+    start = min(max(next(matches, 0) - LEADING_WORD_COUNT, 0), len(words) - MAX_WORD_COUNT)
+    end = start + MAX_WORD_COUNT
+    return ELLIPSIS * (start > 0) + " ".join(words[start:end]) + ELLIPSIS * (end < len(words))

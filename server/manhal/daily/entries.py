@@ -17,7 +17,9 @@ def build_daily_context(
     corpus: Corpus, request: DailyRequest, lease: Lease, worry_situations: list[Situation]
 ) -> DailyContext:
     verse_key = lease.selection.verse_key
-    situation = find_worry_situation(verse_key, worry_situations)
+    # A verse suits any of several close matches, but words about the wrong one would hurt.
+    is_unambiguous = len(worry_situations) == 1
+    situation = find_worry_situation(verse_key, worry_situations) if is_unambiguous else None
     return DailyContext(
         grounding=build_grounding(corpus, verse_key, request.language),
         profile=ReaderProfile(

@@ -28,6 +28,8 @@ from manhal.quota.reservation import reserve_ai_call
 
 # Phone clocks err, and the quota bounds what a wrong date can cost.
 MAX_DATE_OFFSET_DAYS = 366
+# A match further below the best one usually rests on an incidental word.
+MAX_CONFIDENCE_GAP = 0.15
 LEASE_MARGIN_SECONDS = 10
 FIRST_POLL_SECONDS = 0.02
 MAX_POLL_SECONDS = 0.5
@@ -59,7 +61,11 @@ class DailyEntryService:
             self.request.worries, self.request.language
         )
         situations = self.dependencies.corpus.library.situations
-        return [situations[match.situation_id] for match in matches]
+        return [
+            situations[match.situation_id]
+            for match in matches
+            if matches[0].confidence - match.confidence < MAX_CONFIDENCE_GAP
+        ]
 
     async def get_or_generate_entry(self) -> DailyEntry:
         check_date(self.request.date)

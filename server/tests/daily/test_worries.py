@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import text
 
 from manhal.corpus.identifiers import Language, Topic
+from manhal.search.situations import SituationMatch
 from tests.daily.simulation import SimulatedUser
 
 SITUATION_IDS = {
@@ -45,7 +46,7 @@ WORRIES = {
     },
 }
 MARKER = "zqxjkvw"
-PRIVATE_WORRIES = f"I owe {MARKER} money and cannot pay the bills"
+PRIVATE_WORRIES = f"Money is tight since {MARKER} and the bills are piling up"
 
 
 async def dump_database(database):
@@ -135,3 +136,15 @@ async def test_generator_sees_the_situation_and_not_the_worries(post_daily, gene
     [context] = generator.contexts
     assert context.situation in corpus.texts[Language.EN].situations.values()
     assert MARKER not in repr(context)
+
+
+async def test_ambiguous_worries_steer_the_verse_but_not_the_words(
+    post_daily, generator, dependencies, monkeypatch
+):
+    matches = [SituationMatch("parentLoss", 0.57), SituationMatch("widowhood", 0.55)]
+    monkeypatch.setattr(dependencies.situation_matcher, "match_situations", lambda *_: matches)
+
+    entry = (await post_daily(topics=[], worries="A death in the family")).json()
+
+    assert entry["selectionReason"]["kind"] == "worries"
+    assert generator.contexts[0].situation is None

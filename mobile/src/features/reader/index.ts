@@ -1,2 +1,3 @@
+export { QuranScreen } from './browse/QuranScreen';
 export { VerseDetailScreen } from './detail/VerseDetailScreen';
-export { QuranScreen } from './QuranScreen';
+export { ReaderScreen } from './surah/ReaderScreen';

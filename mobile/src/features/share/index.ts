@@ -1,1 +1,2 @@
 export { ShareButton } from './ShareButton';
+export { ShareScreen } from './ShareScreen';

@@ -50,7 +50,9 @@ export function VerseText({ verseKey, align, isCompact }: VerseTextProps): React
         >
           {getTranslation(verseKey, translationLanguage)}
         </AppText>
-        <TranslationCredit language={translationLanguage} verseKey={verseKey} align={align} />
+        {!isCreditHidden && (
+          <TranslationCredit language={translationLanguage} verseKey={verseKey} align={align} />
+        )}
       </Column>
       {!isArabicFirst && original}
     </Column>

@@ -1,0 +1,95 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Column,
+  EmptyState,
+  IconButton,
+  PageHeader,
+  Screen,
+  SegmentedControl,
+  TextField,
+} from '@/components';
+import { useLanguage } from '@/i18n';
+import { SCREEN_MARGIN, spacing } from '@/theme';
+
+import { ContinueReadingCard } from './ContinueReadingCard';
+import { JuzRow, SurahRow } from './DivisionRow';
+import { filterJuzs, filterSurahs } from './filter';
+
+export function QuranScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { code } = useLanguage();
+  const [division, setDivision] = useState<'surahs' | 'juzs'>('surahs');
+  const [filterText, setFilterText] = useState('');
+  const matches = useMemo(
+    () => (division === 'surahs' ? filterSurahs : filterJuzs)(filterText, code),
+    [division, filterText, code],
+  );
+  const clearFilter = { label: t('reader.clearFilter'), onPress: () => setFilterText('') };
+
+  const header = (
+    <Column gap="lg" style={styles.header}>
+      <TextField
+        icon="search"
+        label={t('reader.filter')}
+        placeholder={t('reader.filter')}
+        value={filterText}
+        onChangeText={setFilterText}
+        autoCorrect={false}
+        returnKeyType="search"
+        accessory={filterText !== '' && <IconButton variant="plain" icon="x" {...clearFilter} />}
+        testID="surah-filter"
+      />
+      {filterText === '' && <ContinueReadingCard />}
+      <SegmentedControl
+        label={t('reader.browseBy')}
+        options={[
+          { value: 'surahs', label: t('reader.surahs') },
+          { value: 'juzs', label: t('reader.juzs') },
+        ]}
+        value={division}
+        onChange={setDivision}
+      />
+    </Column>
+  );
+
+  return (
+    <Screen
+      isTab
+      isScrollable={false}
+      header={<PageHeader title={t('tabs.quran')} />}
+      testID="quran-screen"
+    >
+      <FlashList
+        data={matches}
+        keyExtractor={({ number }) => `${division}-${number}`}
+        renderItem={({ item }) =>
+          division === 'surahs' ? <SurahRow {...item} /> : <JuzRow number={item.number} />
+        }
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="search"
+            title={t('reader.noMatchTitle')}
+            message={t('reader.noMatchMessage')}
+            action={clearFilter}
+            testID="no-surah-match"
+          />
+        }
+        // Filtering must not scroll the field out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xl },
+  header: { paddingVertical: spacing.sm },
+});

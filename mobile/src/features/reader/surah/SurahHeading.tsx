@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, Column, HeroCard } from '@/components';
+import { SurahAudioControls } from '@/features/audio';
+import { ArabicText, TranslationCredit, useReadingPreferences } from '@/features/verse';
+import { useLanguage } from '@/i18n';
+import {
+  BASMALA_VERSE_KEY,
+  getArabicText,
+  getSurah,
+  getSurahNames,
+  hasBasmalaHeading,
+} from '@/quran';
+import { getQuranFontStyle, SCREEN_MARGIN, spacing } from '@/theme';
+
+const ARABIC_NAME_SIZE = 38;
+
+export function SurahHeading({ surahNumber }: { surahNumber: number }): ReactElement {
+  const { code } = useLanguage();
+  const { translationLanguage } = useReadingPreferences();
+
+  return (
+    <Column gap="lg" style={styles.heading}>
+      <HeroCard style={styles.card}>
+        <Column gap="none">
+          <AppText language="ar" align="center" allowFontScaling={false} style={styles.name}>
+            {getSurah(surahNumber).arabicName}
+          </AppText>
+          <AppText variant="bodyStrong" align="center">
+            {getSurahNames(surahNumber, code).meaning}
+          </AppText>
+          <TranslationCredit language={translationLanguage} align="center" />
+        </Column>
+        <SurahAudioControls surahNumber={surahNumber} />
+      </HeroCard>
+      {hasBasmalaHeading(surahNumber) && (
+        <ArabicText role="heading" align="center" testID="basmala-heading">
+          {getArabicText(BASMALA_VERSE_KEY)}
+        </ArabicText>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.lg },
+  card: { paddingTop: spacing.sm, gap: spacing.lg },
+  name: getQuranFontStyle('scheherazade', ARABIC_NAME_SIZE),
+});

@@ -2,10 +2,12 @@ import { respondWithTestAudio } from './audio';
 import { authRoutes } from './auth';
 import { dailyRoutes } from './daily';
 import { respondWithError, type StandInRoutes } from './responses';
+import { searchRoutes } from './search';
 
 const ROUTES: StandInRoutes = {
   ...authRoutes,
   ...dailyRoutes,
+  ...searchRoutes,
 };
 
 /** The API stand-in: canned answers that need no server. */

@@ -1,5 +1,6 @@
 export * from './divisions';
 export { getDua, type Dua } from './duas';
 export * from './names';
+export { parseReference, type Reference } from './reference';
 export * from './text';
 export * from './verseKey';

@@ -11,7 +11,7 @@ from manhal.search.folding import Folding
 from manhal.search.index.sources import has_file
 
 NUMBER_OR_NAME = re.compile(r"[0-9]+|[^0-9]+")
-REPEATED_LETTER = re.compile(r"(.)\1+")
+REPEATED_LETTER = re.compile(r"([^0-9])\1+")
 ARTICLE_OR_SILENT_ENDING = re.compile("^ال|(?<=..)[hه]$")
 VOWEL = re.compile("[aiu]")
 
@@ -29,7 +29,7 @@ class ReferenceResolver:
         self._split_words = Folding(corpus.library.directory).split_words
         words = read_json_file(corpus.library.directory / "reference-words.json", ReferenceWords)
         self._surah_words = set(self._split_words(words.surah_words))
-        self._marker_words = self._surah_words | set(self._split_words(words.verse_words))
+        self._verse_words = set(self._split_words(words.verse_words))
         self._articles = set(self._split_words(words.articles))
         self._spellings = words.spellings
         self._spelling = re.compile("|".join(words.spellings))
@@ -55,9 +55,13 @@ class ReferenceResolver:
             if key in self._verse_keys:
                 return expand_verse_range(self._verse_keys[key])
         numbers = [int(word) for word in words if word.isdigit()]
-        name = [word for word in words if not word.isdigit() and word not in self._marker_words]
+        full_name = [word for word in words if not word.isdigit() and word not in self._surah_words]
+        name = [word for word in full_name if word not in self._verse_words]
         if name:
-            surah_number = self._find_surah_number(name)
+            # The name Ta-Ha contains a Hausa verse word.
+            surah_number = self._find_surah_number(
+                [*self._build_keys(full_name), *self._build_keys(name)]
+            )
             # A name alone ("Maryam") is a subject unless a word such as "surah" comes with it.
             if surah_number is None or (not numbers and self._surah_words.isdisjoint(words)):
                 return None
@@ -65,8 +69,7 @@ class ReferenceResolver:
                 numbers.insert(0, surah_number)
         return list_verse_keys(*numbers) if 1 <= len(numbers) <= 3 else None
 
-    def _find_surah_number(self, name: list[str]) -> int | None:
-        keys = self._build_keys(name)
+    def _find_surah_number(self, keys: list[str]) -> int | None:
         for key in keys:
             if key in self._surah_numbers:
                 return self._surah_numbers[key]

@@ -1,0 +1,75 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card, EmptyState, ErrorState, SectionLabel, Skeleton, SkeletonLines } from '@/components';
+import { splitFoldedWords } from '@/lib/splitFoldedWords';
+
+import { OfflineNotice } from './OfflineNotice';
+import { hasArabicLetters, selectSubjectWords } from './queryWords';
+import { ResultList } from './ResultList';
+import type { SearchOutcome, VerseMatch } from './searchResult';
+import { useSearch } from './useSearch';
+
+interface QueryResultsProps {
+  query: string;
+  onClear(): void;
+  /** Shown above the results. */
+  children?: ReactNode;
+}
+
+/** The server matches words in the translation only, so a quoted verse is marked here. */
+function addArabicQueryWords({ query, matches }: SearchOutcome): VerseMatch[] {
+  const words = selectSubjectWords(splitFoldedWords(query), 'ar').filter(hasArabicLetters);
+  return matches.map(({ verseKey, matchedWords }) => ({
+    verseKey,
+    matchedWords: [...matchedWords, ...words],
+  }));
+}
+
+function ResultSkeleton(): ReactElement {
+  return (
+    <Card testID="search-skeleton">
+      <Skeleton width="40%" height={18} />
+      <SkeletonLines lineCount={4} />
+    </Card>
+  );
+}
+
+export function QueryResults({ query, onClear, children }: QueryResultsProps): ReactElement {
+  const { t } = useTranslation();
+  const { data, error, isFetching, isPlaceholderData, refetch } = useSearch(query);
+  const matches = useMemo(() => data && addArabicQueryWords(data), [data]);
+  const hasMatches = matches !== undefined && matches.length > 0;
+
+  function renderStatus(): ReactElement {
+    if (hasMatches)
+      return <SectionLabel label={t('search.verseCount', { count: matches.length })} />;
+    if (error && !isFetching) return <ErrorState error={error} onRetry={refetch} />;
+    if (!data || isPlaceholderData) {
+      return (
+        <>
+          <ResultSkeleton />
+          <ResultSkeleton />
+        </>
+      );
+    }
+    return (
+      <EmptyState
+        icon="search"
+        title={t('search.noResultsTitle')}
+        message={t(data.isLocal ? 'search.noLocalResultsMessage' : 'search.noResultsMessage')}
+        action={{ label: t('search.startOver'), onPress: onClear }}
+        testID="search-no-results"
+      />
+    );
+  }
+
+  return (
+    // New results start at the top.
+    <ResultList key={data?.query} matches={matches}>
+      {data?.isLocal && <OfflineNotice onRetry={refetch} />}
+      {children}
+      {renderStatus()}
+    </ResultList>
+  );
+}

@@ -1,0 +1,42 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Column } from '@/components';
+import { SCREEN_MARGIN, spacing } from '@/theme';
+
+import { ResultCard } from './ResultCard';
+import type { VerseMatch } from './searchResult';
+
+interface ResultListProps {
+  matches?: VerseMatch[];
+  showsWholeVerses?: boolean;
+  /** Scrolls with the list, above the verses. */
+  children?: ReactNode;
+}
+
+/** The scrolling body of the Search tab, in every state. */
+export function ResultList({ matches, showsWholeVerses, children }: ResultListProps): ReactElement {
+  return (
+    <FlashList
+      data={matches ?? []}
+      keyExtractor={({ verseKey }) => verseKey}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          <ResultCard {...item} isWhole={showsWholeVerses} />
+        </View>
+      )}
+      ListHeaderComponent={<Column style={styles.item}>{children}</Column>}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={styles.content}
+      testID="search-list"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.xl },
+  item: { paddingBottom: spacing.md },
+});

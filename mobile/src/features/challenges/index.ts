@@ -1,2 +1,3 @@
 export { ChallengeSummary } from './ChallengeSummary';
 export { ChallengeTracker } from './ChallengeTracker';
+export { challengeCollection, type Challenge } from './challenge';

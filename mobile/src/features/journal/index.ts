@@ -1,1 +1,2 @@
 export { JournalPromptCard } from './JournalPromptCard';
+export { journalCollection, type JournalEntry } from './entry';

@@ -4,6 +4,7 @@ const STORAGE_KEY = 'dev/switches';
 
 export const SWITCH_OPTIONS = {
   apiFault: ['none', 'quota', 'timeout', 'generationFailure', 'unauthorized'],
+  appleOutcome: ['success', 'cancelled', 'failure', 'unavailable'],
   billingOutcome: ['success', 'cancelled', 'failure', 'pending', 'noPlans', 'unavailable'],
   clockOffsetDays: [-1, 0, 1, 2, 7],
 } as const;
@@ -15,6 +16,9 @@ export interface Switches {
   /** Answers from canned data in place of the server. */
   usesApiStandIn: boolean;
   apiFault: (typeof SWITCH_OPTIONS.apiFault)[number];
+  appleOutcome: (typeof SWITCH_OPTIONS.appleOutcome)[number];
+  /** Null signs in as the development server's fixed user. */
+  appleUser: string | null;
   billingOutcome: (typeof SWITCH_OPTIONS.billingOutcome)[number];
   clockOffsetDays: number;
   /** Null is port 8000 on the machine that serves the bundle. */
@@ -28,6 +32,8 @@ export const DEFAULT_SWITCHES: Switches = {
   deniesPermissions: false,
   usesApiStandIn: false,
   apiFault: 'none',
+  appleOutcome: 'success',
+  appleUser: null,
   billingOutcome: 'success',
   clockOffsetDays: 0,
   apiUrl: null,

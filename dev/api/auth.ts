@@ -11,6 +11,8 @@ const SESSION: AuthSession = {
 };
 
 export const authRoutes: StandInRoutes = {
+  'DELETE /account': () => new Response(null, { status: 204 }),
+  'POST /auth/apple': () => respondWithJson(SESSION),
   'POST /auth/guest': () => respondWithJson(SESSION),
   'POST /auth/refresh': () => respondWithJson(SESSION),
 };

@@ -3,11 +3,13 @@ import { authRoutes } from './auth';
 import { dailyRoutes } from './daily';
 import { respondWithError, type StandInRoutes } from './responses';
 import { searchRoutes } from './search';
+import { syncRoutes } from './sync';
 
 const ROUTES: StandInRoutes = {
   ...authRoutes,
   ...dailyRoutes,
   ...searchRoutes,
+  ...syncRoutes,
 };
 
 /** The API stand-in: canned answers that need no server. */

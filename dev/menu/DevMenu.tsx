@@ -22,6 +22,7 @@ const TOGGLE_LABELS = {
 
 const CHOICE_LABELS = {
   apiFault: 'API fault',
+  appleOutcome: 'Apple sign-in outcome',
   billingOutcome: 'Billing outcome',
   clockOffsetDays: 'Clock offset in days',
 } as const;

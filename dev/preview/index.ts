@@ -1,6 +1,7 @@
 import type { Services } from '@/services';
 import { deviceClock } from '@/services/device/clock';
 import { deviceNetwork } from '@/services/device/network';
+import { deviceSockets } from '@/services/device/sockets';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createPreviewAudioPlayer } from './audioPlayer';
@@ -12,11 +13,14 @@ import { PreviewTimePicker } from './PreviewTimePicker';
 import { previewSecretStore } from './secretStore';
 import { installPreviewStyles } from './styles';
 import { previewViewCapture } from './viewCapture';
+import { appleSignInStandIn } from '../standIns/appleSignIn';
+import { trackingStandIn } from '../standIns/tracking';
 
 /** The services of the browser preview. */
 export function createPreviewServices(apiUrl: string): Services {
   installPreviewStyles();
   return {
+    appleSignIn: appleSignInStandIn,
     audioPlayer: createPreviewAudioPlayer(),
     audioStore: previewAudioStore,
     clock: deviceClock,
@@ -27,7 +31,9 @@ export function createPreviewServices(apiUrl: string): Services {
     network: deviceNetwork,
     photoLibrary: previewPhotoLibrary,
     secretStore: previewSecretStore,
+    sockets: deviceSockets,
     TimePicker: PreviewTimePicker,
+    tracking: trackingStandIn,
     viewCapture: previewViewCapture,
   };
 }

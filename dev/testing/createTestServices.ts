@@ -6,6 +6,9 @@ import { applyStandIns } from '../standIns';
 import { createMediaServices } from './mediaServices';
 import { createMemoryKeyValueStore, createMemorySecretStore } from './memoryStores';
 import { buildStorageEntries, type Seed } from './seed';
+import { appleSignInStandIn } from '../standIns/appleSignIn';
+import { silentSockets } from '../standIns/sockets';
+import { trackingStandIn } from '../standIns/tracking';
 
 const API_URL = 'https://api.test';
 
@@ -13,6 +16,7 @@ const API_URL = 'https://api.test';
 export function createTestServices(seed: Seed = {}): Services {
   return applyStandIns({
     ...createMediaServices(),
+    appleSignIn: appleSignInStandIn,
     clock: { getNow: () => new Date(), getTimeZone: () => 'UTC' },
     DirectionRoot: DeviceDirectionRoot,
     http: {
@@ -22,6 +26,8 @@ export function createTestServices(seed: Seed = {}): Services {
     keyValueStore: createMemoryKeyValueStore(buildStorageEntries(seed)),
     network: { subscribe: () => () => undefined },
     secretStore: createMemorySecretStore(),
+    sockets: silentSockets,
     TimePicker: () => null,
+    tracking: trackingStandIn,
   });
 }

@@ -1,3 +1,4 @@
+import type { AppleSignIn } from './appleSignIn';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioStore } from './audioStore';
 import type { Clock } from './clock';
@@ -8,11 +9,14 @@ import type { KeyValueStore } from './keyValueStore';
 import type { Network } from './network';
 import type { PhotoLibrary } from './photoLibrary';
 import type { SecretStore } from './secretStore';
+import type { Sockets } from './sockets';
 import type { TimePicker } from './timePicker';
+import type { Tracking } from './tracking';
 import type { ViewCapture } from './viewCapture';
 
 /** Everything the app takes from its device. The entry point supplies the implementations. */
 export interface Services {
+  appleSignIn: AppleSignIn;
   audioPlayer: AudioPlayer;
   audioStore: AudioStore;
   clock: Clock;
@@ -23,6 +27,8 @@ export interface Services {
   network: Network;
   photoLibrary: PhotoLibrary;
   secretStore: SecretStore;
+  sockets: Sockets;
   TimePicker: TimePicker;
+  tracking: Tracking;
   viewCapture: ViewCapture;
 }

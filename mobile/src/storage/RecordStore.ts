@@ -1,23 +1,32 @@
 import type { KeyValueStore } from '@/services/keyValueStore';
 
 import type { Collection } from './collection';
-import { decodeRecord, encodeRecord } from './envelope';
-import { buildKey, type KeyKind } from './keys';
-
-export interface RecordChange {
-  collectionName: string;
-  id: string;
-}
+import {
+  decodeRecord,
+  encodeRecord,
+  envelopeSchema,
+  getSchemaVersion,
+  isSameJson,
+  parseRow,
+  type Envelope,
+} from './envelope';
+import type { KeyKind } from './keys';
+import { applyLocalEdit } from './outbox';
+import { Partition, type RecordChange } from './Partition';
+import { SYNC_STATE_ID, syncStateCollection } from './syncState';
 
 /** The records of one owner, each under a key of its own. Writes apply in call order. */
 export class RecordStore {
-  private readonly listeners = new Set<(change: RecordChange) => void>();
-  private lastWrite: Promise<unknown> = Promise.resolve();
+  readonly partition: Partition;
 
+  /** With `hasOutbox`, each write to a synced collection is queued for the server. */
   constructor(
-    private readonly keyValueStore: KeyValueStore,
+    keyValueStore: KeyValueStore,
     readonly owner: string,
-  ) {}
+    private readonly hasOutbox = false,
+  ) {
+    this.partition = new Partition(keyValueStore, owner);
+  }
 
   async getRecord<Data>(collection: Collection<Data>, id: string): Promise<Data | null> {
     const [data] = await this.getRecords(collection, [id]);
@@ -26,17 +35,12 @@ export class RecordStore {
 
   /** Skips ids that are absent or unreadable. */
   async getRecords<Data>(collection: Collection<Data>, ids: string[]): Promise<Data[]> {
-    const keys = ids.map((id) => this.buildKey('record', collection, id));
-    const texts = new Map(await this.keyValueStore.multiGet(keys));
-    const records: Data[] = [];
-    for (const id of ids) {
-      const text = texts.get(this.buildKey('record', collection, id));
-      if (!text) continue;
-      try {
-        records.push(decodeRecord(collection, text));
-      } catch {
-        await this.quarantineRecord(collection, id, text);
-      }
+    const { records, unreadableIds } = await this.readRecords(collection, ids);
+    if (unreadableIds.length > 0) {
+      // A full disk must not fail the read. The rows then stay where they are.
+      await Promise.allSettled([
+        this.partition.enqueueWrite(() => this.quarantineRecords(collection, unreadableIds)),
+      ]);
     }
     return records;
   }
@@ -44,11 +48,8 @@ export class RecordStore {
   /** Returns the ids in ascending order, without reading any record. */
   async listIds(collection: Collection<unknown>): Promise<string[]> {
     const prefix = this.buildKey('record', collection, '');
-    const keys = await this.keyValueStore.getAllKeys();
-    return keys
-      .filter((key) => key.startsWith(prefix))
-      .map((key) => key.slice(prefix.length))
-      .sort();
+    const keys = await this.partition.storage.listKeys(prefix);
+    return keys.map((key) => key.slice(prefix.length)).sort();
   }
 
   async listRecords<Data>(collection: Collection<Data>): Promise<Data[]> {
@@ -56,7 +57,9 @@ export class RecordStore {
   }
 
   putRecord<Data>(collection: Collection<Data>, id: string, data: Data): Promise<void> {
-    return this.enqueueWrite(collection, id, () => this.writeRecord(collection, id, data));
+    return this.partition.enqueueWrite(() =>
+      this.writeRecord(collection, id, encodeRecord(collection, data)),
+    );
   }
 
   /** Reads and writes with no other write in between. */
@@ -65,60 +68,79 @@ export class RecordStore {
     id: string,
     update: (current: Data | null) => Data,
   ): Promise<void> {
-    return this.enqueueWrite(collection, id, async () => {
-      await this.writeRecord(collection, id, update(await this.getRecord(collection, id)));
+    return this.partition.enqueueWrite(async () => {
+      const { records, unreadableIds } = await this.readRecords(collection, [id]);
+      await this.quarantineRecords(collection, unreadableIds);
+      await this.writeRecord(collection, id, encodeRecord(collection, update(records[0] ?? null)));
     });
   }
 
   deleteRecord(collection: Collection<unknown>, id: string): Promise<void> {
-    return this.enqueueWrite(collection, id, async () => {
-      if (collection.isSynced) {
-        await this.keyValueStore.multiSet([[this.buildKey('tombstone', collection, id), '1']]);
-      }
-      await this.keyValueStore.multiRemove([this.buildKey('record', collection, id)]);
-    });
+    return this.partition.enqueueWrite(() => this.writeRecord(collection, id, null));
   }
 
   /** Returns the unsubscribe function. */
   subscribe(listener: (change: RecordChange) => void): () => void {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return this.partition.subscribe(listener);
   }
 
   private buildKey(kind: KeyKind, collection: Collection<unknown>, id: string): string {
-    return buildKey(this.owner, kind, collection.name, id);
+    return this.partition.buildKey(kind, { collectionName: collection.name, id });
   }
 
-  private async writeRecord<Data>(
+  private async readRecords<Data>(
     collection: Collection<Data>,
-    id: string,
-    data: Data,
-  ): Promise<void> {
-    const text = encodeRecord(collection, data);
-    await this.keyValueStore.multiSet([[this.buildKey('record', collection, id), text]]);
-    if (collection.isSynced) {
-      await this.keyValueStore.multiRemove([this.buildKey('tombstone', collection, id)]);
+    ids: string[],
+  ): Promise<{ records: Data[]; unreadableIds: string[] }> {
+    const buildKey = (id: string): string => this.buildKey('record', collection, id);
+    const rows = await this.partition.storage.readRows(ids.map(buildKey));
+    const records: Data[] = [];
+    const unreadableIds: string[] = [];
+    for (const id of ids) {
+      const text = rows.get(buildKey(id));
+      if (!text) continue;
+      try {
+        records.push(decodeRecord(collection, envelopeSchema.parse(JSON.parse(text))));
+      } catch {
+        unreadableIds.push(id);
+      }
     }
+    return { records, unreadableIds };
   }
 
-  private async quarantineRecord(
+  private async writeRecord(
     collection: Collection<unknown>,
     id: string,
-    text: string,
+    envelope: Envelope | null,
   ): Promise<void> {
-    await this.keyValueStore.multiSet([[this.buildKey('unreadable', collection, id), text]]);
-    await this.keyValueStore.multiRemove([this.buildKey('record', collection, id)]);
+    const address = { collectionName: collection.name, id };
+    if (!(this.hasOutbox && collection.isSynced)) {
+      const key = this.buildKey('record', collection, id);
+      if (envelope) await this.partition.storage.writeRows([[key, JSON.stringify(envelope)]]);
+      else await this.partition.storage.removeRows([key]);
+      return this.partition.notifyListeners({ ...address, isPending: false });
+    }
+    const states = await this.partition.readStates([address]);
+    await this.partition.writeStates(
+      states
+        .filter((state) => !envelope || !isSameJson(state.envelope?.data, envelope.data))
+        .map((state) => ({ ...state, ...applyLocalEdit(state, envelope) })),
+    );
   }
 
-  private async enqueueWrite(
-    collection: Collection<unknown>,
-    id: string,
-    write: () => Promise<void>,
-  ): Promise<void> {
-    // A failed write rejects for its own caller and does not block the next one.
-    const result = this.lastWrite.then(write, write);
-    this.lastWrite = result;
-    await result;
-    for (const listener of this.listeners) listener({ collectionName: collection.name, id });
+  private async quarantineRecords(collection: Collection<unknown>, ids: string[]): Promise<void> {
+    const { storage } = this.partition;
+    // A write that was queued earlier may have replaced a row since it was read.
+    for (const id of (await this.readRecords(collection, ids)).unreadableIds) {
+      const key = this.buildKey('record', collection, id);
+      const text = (await storage.readRows([key])).get(key) ?? '';
+      const envelope = parseRow(envelopeSchema, text);
+      // A newer app on another device wrote it, and an update of this app will read it.
+      if (envelope && envelope.schemaVersion > getSchemaVersion(collection)) continue;
+      await storage.writeRows([[this.buildKey('unreadable', collection, id), text]]);
+      // The server's copy of a damaged row is intact, and a full download restores it.
+      const syncStateKey = this.buildKey('record', syncStateCollection, SYNC_STATE_ID);
+      await storage.removeRows(!envelope && collection.isSynced ? [key, syncStateKey] : [key]);
+    }
   }
 }

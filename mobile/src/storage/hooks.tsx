@@ -4,6 +4,7 @@ import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { createRequiredContext } from '@/lib/createRequiredContext';
 
 import type { Collection } from './collection';
+import { refreshQueriesOnChange } from './queryRefresh';
 import type { RecordStore } from './RecordStore';
 
 const [StoreProvider, useRecordStore] = createRequiredContext<RecordStore>('record store');
@@ -17,22 +18,7 @@ export function RecordStoreProvider(props: {
   const { store, children } = props;
   const queryClient = useQueryClient();
 
-  useEffect(
-    () =>
-      store.subscribe(({ collectionName, id }) => {
-        const baseKey = ['records', store.owner, collectionName];
-        for (const queryKey of [
-          [...baseKey, 'item', id],
-          [...baseKey, 'list'],
-        ]) {
-          // Invalidation alone would keep a first read that started before the write.
-          void queryClient
-            .cancelQueries({ queryKey })
-            .then(() => queryClient.invalidateQueries({ queryKey }));
-        }
-      }),
-    [store, queryClient],
-  );
+  useEffect(() => refreshQueriesOnChange(store, queryClient), [store, queryClient]);
 
   return <StoreProvider value={store}>{children}</StoreProvider>;
 }

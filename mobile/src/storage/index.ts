@@ -1,3 +1,21 @@
 export { defineCollection, type Collection } from './collection';
+export {
+  defineConflictRule,
+  mergeFields,
+  resolveConflict,
+  type Conflict,
+  type ConflictRules,
+  type Resolution,
+} from './conflicts';
+export { isSameJson, type Envelope } from './envelope';
 export { RecordStoreProvider, useRecord, useRecordIds, useRecords, useRecordStore } from './hooks';
+export { applyLocalEdit } from './outbox';
+export type { AddressedState, Partition } from './Partition';
+export {
+  copyRecords,
+  createPendingState,
+  erasePartitions,
+  removeSentRecords,
+} from './partitionTransfer';
 export { RecordStore } from './RecordStore';
+export { SYNC_STATE_ID, syncStateCollection } from './syncState';

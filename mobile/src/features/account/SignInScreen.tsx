@@ -1,20 +1,75 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, Screen } from '@/components';
-import { useSessionManager } from '@/features/session';
+import { AppText, BrandMark, Button, Column, HeroCard, Notice, Row, Screen } from '@/components';
+import { useSession } from '@/features/session';
+import { spacing } from '@/theme';
+
+import { AppleSignInButton } from './AppleSignInButton';
+import { BenefitList, type Benefit } from './BenefitList';
+import { useContinueAsGuest } from './mutations';
+import { useIsAppleAvailable } from './useIsAppleAvailable';
+
+const ACCOUNT_BENEFITS: Benefit[] = ['devices', 'restore', 'private'];
+const GUEST_BENEFITS: Benefit[] = ['noAccount', 'onPhone', 'private'];
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const sessionManager = useSessionManager();
+  const router = useRouter();
+  const isAppleAvailable = useIsAppleAvailable();
+  const continueAsGuest = useContinueAsGuest();
+  // The session names an account here only after a 401.
+  const hasSessionEnded = useSession().authProvider === 'apple';
+  const introduction = isAppleAvailable === false ? 'guestOnly' : 'welcome';
+  const variant = hasSessionEnded ? 'sessionEnded' : introduction;
 
   return (
     <Screen testID="sign-in-screen">
-      <Button
-        label={t('common.continue')}
-        onPress={() => void sessionManager.continueAsGuest()}
-        testID="continue-as-guest"
-      />
+      <HeroCard style={styles.hero}>
+        <BrandMark size={84} />
+        <AppText role="heading" variant="title" align="center">
+          {t(`account.${variant}.title`)}
+        </AppText>
+        <AppText align="center">{t(`account.${variant}.message`)}</AppText>
+      </HeroCard>
+      <BenefitList benefits={isAppleAvailable === false ? GUEST_BENEFITS : ACCOUNT_BENEFITS} />
+      <Column gap="sm">
+        {isAppleAvailable && <AppleSignInButton />}
+        {continueAsGuest.isError && <Notice isError message={t('errors.saveFailed')} />}
+        <Button
+          variant={isAppleAvailable === false ? 'primary' : 'secondary'}
+          label={t('account.continueAsGuest')}
+          onPress={continueAsGuest.mutate}
+          testID="continue-as-guest"
+        />
+        <Row justify="center" gap="none" wrap>
+          <Button
+            isCompact
+            variant="plain"
+            label={t('legal.terms.title')}
+            onPress={() => router.push('/terms')}
+            testID="open-terms"
+          />
+          <Button
+            isCompact
+            variant="plain"
+            label={t('legal.privacy.title')}
+            onPress={() => router.push('/privacy')}
+            testID="open-privacy"
+          />
+        </Row>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.xxl,
+  },
+});

@@ -1,2 +1,3 @@
 export { AccountSection } from './AccountSection';
+export { RestoreAccountButton } from './RestoreAccountButton';
 export { SignInScreen } from './SignInScreen';

@@ -1,2 +1,3 @@
+export { PrivacyScreen, TermsScreen } from './LegalScreens';
 export { PrivacySection } from './PrivacySection';
 export { UsageReporter } from './UsageReporter';

@@ -1,70 +1,147 @@
-import { createGuestSession, refreshSession, type AuthSession } from '@/api/generated';
+import type { ApiError } from '@/api/errors';
+import { createAppleSession } from '@/api/generated';
+import { SerialQueue } from '@/lib/SerialQueue';
 import type { Services } from '@/services';
-import { RecordStore } from '@/storage';
+import type { AppleCredential } from '@/services/appleSignIn';
+import {
+  copyRecords,
+  erasePartitions,
+  RecordStore,
+  removeSentRecords,
+  type ConflictRules,
+} from '@/storage';
 
+import { AccessTokens, buildBearerHeader } from './AccessTokens';
+import { clearDeviceData } from './deviceData';
 import {
   DEVICE_OWNER,
+  GUEST_OWNER,
   INITIAL_SESSION,
   SESSION_ID,
   sessionCollection,
   type Session,
 } from './session';
-import { isRenewalDue } from './tokenRenewal';
 
-const TOKEN_KEY = 'manhal.accessToken';
-
-/** Owns the session record and the access token. */
+/** Owns the session record, the access token and the record store of each owner. */
 export class SessionManager {
   readonly deviceStore: RecordStore;
+  private readonly stores = new Map<string, RecordStore>();
+  private readonly tokens: AccessTokens;
+  // A renewal that finished after a change of session would restore the previous user's token.
+  private readonly queue = new SerialQueue();
   private pendingToken: Promise<string | null> | null = null;
 
-  constructor(private readonly services: Services) {
+  /** `onUserChange` is called when everything cached for the previous user must be dropped. */
+  constructor(
+    private readonly services: Services,
+    private readonly onUserChange: () => void,
+  ) {
     this.deviceStore = new RecordStore(services.keyValueStore, DEVICE_OWNER);
+    this.tokens = new AccessTokens(services);
+  }
+
+  getStore(owner: string): RecordStore {
+    const store =
+      this.stores.get(owner) ??
+      new RecordStore(this.services.keyValueStore, owner, owner !== GUEST_OWNER);
+    this.stores.set(owner, store);
+    return store;
   }
 
   async loadSession(): Promise<Session> {
     return (await this.deviceStore.getRecord(sessionCollection, SESSION_ID)) ?? INITIAL_SESSION;
   }
 
-  /** Works offline: the first request that needs a token obtains it. */
-  async continueAsGuest(): Promise<void> {
-    // The iOS keychain can hold a token from an earlier installation.
-    await this.services.secretStore.deleteSecret(TOKEN_KEY);
-    await this.saveSession({ ...INITIAL_SESSION, isSignedIn: true });
-  }
-
-  /** Returns to sign-in and keeps every local record. */
-  async expireSession(): Promise<void> {
-    await this.saveSession({ ...(await this.loadSession()), isSignedIn: false });
-    await this.services.secretStore.deleteSecret(TOKEN_KEY);
-  }
-
   /** Concurrent callers share one sign-in or renewal. */
   getAccessToken(): Promise<string | null> {
-    this.pendingToken ??= this.resolveAccessToken().finally(() => (this.pendingToken = null));
+    this.pendingToken ??= this.queue.run(async () => {
+      try {
+        return await this.tokens.resolveToken(await this.loadSession());
+      } finally {
+        this.pendingToken = null;
+      }
+    });
     return this.pendingToken;
   }
 
-  private async resolveAccessToken(): Promise<string | null> {
-    const session = await this.loadSession();
-    if (!session.isSignedIn) return null;
-    const accessToken = await this.services.secretStore.getSecret(TOKEN_KEY);
-    if (!accessToken) {
-      if (session.authProvider !== 'guest') return null;
-      return this.saveToken(await createGuestSession({ isAnonymous: true }));
-    }
-    if (!isRenewalDue(accessToken, this.services.clock.getNow())) return accessToken;
-    const headers = { Authorization: `Bearer ${accessToken}` };
-    // After a failed renewal the current token is sent, and the server decides whether it is valid.
-    return refreshSession({ isAnonymous: true, headers }).then(
-      (renewed) => this.saveToken(renewed),
-      () => accessToken,
-    );
+  /** Returns null once another user has signed in, so that no record reaches their account. */
+  async getOwnerToken(owner: string): Promise<string | null> {
+    const accessToken = await this.getAccessToken();
+    return (await this.loadSession()).owner === owner ? accessToken : null;
   }
 
-  private async saveToken({ accessToken }: AuthSession): Promise<string> {
-    await this.services.secretStore.setSecret(TOKEN_KEY, accessToken);
-    return accessToken;
+  /** Works offline: the first request that needs a token obtains it. */
+  continueAsGuest(): Promise<void> {
+    return this.queue.run(async () => {
+      const { owner } = await this.loadSession();
+      // The iOS keychain can hold a token from an earlier installation.
+      await this.tokens.deleteToken();
+      await this.saveSession({ ...INITIAL_SESSION, isSignedIn: true });
+      if (owner !== GUEST_OWNER) this.onUserChange();
+    });
+  }
+
+  /** Moves the guest's records into the account, and returns the account's store. */
+  signInWithApple(credential: AppleCredential, rules: ConflictRules): Promise<RecordStore> {
+    return this.queue.run(async () => {
+      const guestToken = (await this.loadSession()).isSignedIn && (await this.tokens.loadToken());
+      const headers = guestToken ? buildBearerHeader(guestToken) : {};
+      const authSession = await createAppleSession(credential, { isAnonymous: true, headers });
+
+      const guest = this.getStore(GUEST_OWNER).partition;
+      const store = this.getStore(authSession.userId);
+      // The guest's records are removed last, so an interruption at any step loses none.
+      await guest.enqueueWrite(async () => {
+        const copiedKeys = await copyRecords(guest, store.partition, rules);
+        await this.tokens.saveToken(authSession);
+        await this.saveSession({ authProvider: 'apple', owner: store.owner, isSignedIn: true });
+        this.onUserChange();
+        await guest.storage.removeRows(copiedKeys);
+      });
+      return store;
+    });
+  }
+
+  /** Removes the account's records from the phone, except changes that were not sent. */
+  signOut(): Promise<void> {
+    return this.queue.run(async () => {
+      const { owner } = await this.loadSession();
+      await this.saveSession(INITIAL_SESSION);
+      this.onUserChange();
+      await removeSentRecords((await this.closeStore(owner)).partition);
+      await this.tokens.deleteToken();
+      await clearDeviceData(this.services);
+    });
+  }
+
+  /** Returns the phone to its state after installation. Call once the server has no account. */
+  eraseLocalData(): Promise<void> {
+    return this.queue.run(async () => {
+      const { owner } = await this.loadSession();
+      const stores = [await this.closeStore(owner), await this.closeStore(GUEST_OWNER)];
+      await clearDeviceData(this.services);
+      await erasePartitions([this.deviceStore.partition, ...stores.map((each) => each.partition)]);
+      this.onUserChange();
+      await this.tokens.deleteToken();
+    });
+  }
+
+  /** Returns to sign-in and keeps every local record, unless the account was deleted. */
+  handleUnauthorized(error: ApiError): Promise<void> {
+    if (error.code === 'account_deleted') return this.eraseLocalData();
+    return this.queue.run(async () => {
+      const session = await this.loadSession();
+      if (!session.isSignedIn) return;
+      await this.saveSession({ ...session, isSignedIn: false });
+      await this.tokens.deleteToken();
+    });
+  }
+
+  private async closeStore(owner: string): Promise<RecordStore> {
+    const store = this.getStore(owner);
+    await store.partition.close();
+    this.stores.delete(owner);
+    return store;
   }
 
   private saveSession(session: Session): Promise<void> {

@@ -1,9 +1,10 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
 import { connectApi } from '@/api/client';
 import { createRequiredContext } from '@/lib/createRequiredContext';
 import { useServices, type Services } from '@/services';
-import { RecordStore, RecordStoreProvider, useRecord } from '@/storage';
+import { RecordStoreProvider, useRecord } from '@/storage';
 
 import { INITIAL_SESSION, SESSION_ID, sessionCollection, type Session } from './session';
 import { SessionManager } from './SessionManager';
@@ -13,30 +14,30 @@ const [ManagerProvider, useSessionManager] =
 const [CurrentSessionProvider, useSession] = createRequiredContext<Session>('session');
 export { useSession, useSessionManager };
 
-function createConnectedManager(services: Services): SessionManager {
-  const manager = new SessionManager(services);
+export function createConnectedManager(
+  services: Services,
+  onUserChange: () => void,
+): SessionManager {
+  const manager = new SessionManager(services, onUserChange);
   connectApi({
     http: services.http,
     clock: services.clock,
     getAccessToken: () => manager.getAccessToken(),
-    handleUnauthorized: () => void manager.expireSession(),
+    // If this fails, the next request gets the same 401 and repeats it.
+    handleUnauthorized: (error) => void Promise.allSettled([manager.handleUnauthorized(error)]),
   });
   return manager;
 }
 
 function OwnerScope({ children }: { children: ReactNode }): ReactElement | null {
-  const { keyValueStore } = useServices();
+  const manager = useSessionManager();
   const { data, isPending } = useRecord(sessionCollection, SESSION_ID);
   const session = data ?? INITIAL_SESSION;
-  const store = useMemo(
-    () => new RecordStore(keyValueStore, session.owner),
-    [keyValueStore, session.owner],
-  );
   if (isPending) return null;
 
   return (
     <CurrentSessionProvider value={session}>
-      <RecordStoreProvider store={store}>{children}</RecordStoreProvider>
+      <RecordStoreProvider store={manager.getStore(session.owner)}>{children}</RecordStoreProvider>
     </CurrentSessionProvider>
   );
 }
@@ -44,12 +45,20 @@ function OwnerScope({ children }: { children: ReactNode }): ReactElement | null 
 /** Connects the API to the session, and provides the record store of the session's owner. */
 export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
   const services = useServices();
-  const [manager] = useState(() => createConnectedManager(services));
+  const queryClient = useQueryClient();
+  // As a key, it discards the screens and state of the previous user.
+  const [userChangeCount, setUserChangeCount] = useState(0);
+  const [manager] = useState(() =>
+    createConnectedManager(services, () => {
+      queryClient.clear();
+      setUserChangeCount((count) => count + 1);
+    }),
+  );
 
   return (
     <ManagerProvider value={manager}>
       <RecordStoreProvider store={manager.deviceStore}>
-        <OwnerScope>{children}</OwnerScope>
+        <OwnerScope key={userChangeCount}>{children}</OwnerScope>
       </RecordStoreProvider>
     </ManagerProvider>
   );

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { Services } from '../types';
+import { deviceAppleSignIn } from './appleSignIn';
 import { createDeviceAudioPlayer } from './audioPlayer';
 import { deviceAudioStore } from './audioStore';
 import { deviceClock } from './clock';
@@ -11,10 +12,13 @@ import { createDeviceHttp } from './http';
 import { deviceNetwork } from './network';
 import { devicePhotoLibrary } from './photoLibrary';
 import { deviceSecretStore } from './secretStore';
+import { deviceSockets } from './sockets';
+import { deviceTracking } from './tracking';
 import { deviceViewCapture } from './viewCapture';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
+    appleSignIn: deviceAppleSignIn,
     audioPlayer: createDeviceAudioPlayer(),
     audioStore: deviceAudioStore,
     clock: deviceClock,
@@ -25,7 +29,9 @@ export function createDeviceServices(apiUrl: string): Services {
     network: deviceNetwork,
     photoLibrary: devicePhotoLibrary,
     secretStore: deviceSecretStore,
+    sockets: deviceSockets,
     TimePicker: DeviceTimePicker,
+    tracking: deviceTracking,
     viewCapture: deviceViewCapture,
   };
 }

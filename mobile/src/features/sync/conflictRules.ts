@@ -1,0 +1,24 @@
+import { activeDateCollection } from '@/features/activity';
+import { bookmarkCollection } from '@/features/bookmarks';
+import { conversationCollection, messageCollection } from '@/features/chat';
+import { profileCollection } from '@/features/profile';
+import { dailyEntryCollection } from '@/features/today';
+import { defineConflictRule, mergeFields, type ConflictRules } from '@/storage';
+
+/** Every synced collection is listed here and in the server's `SYNCED_COLLECTIONS`. */
+export const CONFLICT_RULES: ConflictRules = {
+  // A new phone's profile has no base, so the account's answers replace its onboarding answers.
+  ...defineConflictRule(profileCollection, mergeFields),
+  ...defineConflictRule(activeDateCollection, ({ local, remote }) => ({
+    merged: { ...remote, completedAt: remote.completedAt ?? local.completedAt },
+  })),
+  ...defineConflictRule(dailyEntryCollection, ({ local, remote }) => ({
+    merged: local.status === 'ready' && remote.status !== 'ready' ? local : remote,
+  })),
+  ...defineConflictRule(bookmarkCollection, mergeFields),
+  ...defineConflictRule(conversationCollection, mergeFields),
+  // The fields of an answer belong together, so one version wins whole.
+  ...defineConflictRule(messageCollection, ({ local, remote }) => ({
+    merged: local.status === 'done' && remote.status !== 'done' ? local : remote,
+  })),
+};

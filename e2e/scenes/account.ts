@@ -1,0 +1,70 @@
+import { launchSignedIn, waitUntilSynced } from '../support/accounts';
+import type { AppDriver } from '../support/AppDriver';
+import type { Scenes } from '../support/scenes';
+
+async function scrollTo(app: AppDriver, testId: string) {
+  await app.find(testId).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
+async function openSignedInSettings(app: AppDriver) {
+  await launchSignedIn(app);
+  await waitUntilSynced(app);
+  await scrollTo(app, 'account-section');
+}
+
+export const scenes: Scenes = {
+  'sign-in': async (app) => {
+    await app.launch({ isSignedIn: false });
+    await app.waitFor('sign-in-with-apple');
+  },
+  'sign-in-without-apple': async (app) => {
+    await app.launch({ isSignedIn: false, switches: { appleOutcome: 'unavailable' } });
+    await app.waitFor('sign-in-screen');
+  },
+  'sign-in-offline': async (app) => {
+    await app.launch({ isSignedIn: false, switches: { isOffline: true } });
+    await app.tap('sign-in-with-apple');
+    await app.waitFor('sign-in-error');
+  },
+  'session-ended': async (app) => {
+    await openSignedInSettings(app);
+    await app.setSwitches({ apiFault: 'unauthorized' });
+    await app.relaunch();
+    await app.waitFor('sign-in-with-apple');
+  },
+  guest: async (app) => {
+    await app.launch({ url: '/settings' });
+    await app.waitFor('sign-in-with-apple');
+    await scrollTo(app, 'account-section');
+  },
+  synced: openSignedInSettings,
+  offline: async (app) => {
+    await openSignedInSettings(app);
+    await app.setSwitches({ isOffline: true });
+    await app.waitFor('sync-offline');
+  },
+  'sign-out': async (app) => {
+    await openSignedInSettings(app);
+    await app.tap('sign-out');
+    await app.waitFor('confirm');
+  },
+  'delete-offline': async (app) => {
+    await app.launch({ url: '/settings', switches: { isOffline: true } });
+    await app.tap('delete-account');
+    await app.tap('confirm');
+    await app.page.getByRole('dialog').getByRole('alert').waitFor();
+  },
+  'tracking-refused': async (app) => {
+    await app.launch({ url: '/settings', switches: { deniesPermissions: true } });
+    await app.tap('tracking-consent');
+    await scrollTo(app, 'tracking-refused');
+  },
+  privacy: async (app) => {
+    await app.launch({ url: '/privacy' });
+    await app.waitFor('privacy-screen');
+  },
+  terms: async (app) => {
+    await app.launch({ url: '/terms' });
+    await app.waitFor('terms-screen');
+  },
+};

@@ -2,6 +2,7 @@
 const PHONE_RULES = `
   [style*="direction: rtl"][style*="text-align: left"] { text-align: right !important; }
   [style*="direction: rtl"][style*="text-align: right"] { text-align: left !important; }
+  ::placeholder { unicode-bidi: plaintext; }
   input, textarea { outline: none; unicode-bidi: plaintext; }
   * { scrollbar-width: none; }
 `;

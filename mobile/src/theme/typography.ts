@@ -32,7 +32,7 @@ const SCRIPT_TYPOGRAPHY: Record<Script, ScriptTypography> = {
     regular: 'NotoNastaliqUrdu_400Regular',
     semibold: 'NotoNastaliqUrdu_700Bold',
     bold: 'NotoNastaliqUrdu_700Bold',
-    sizeRatio: 0.95,
+    sizeRatio: 1.02,
     minLineHeight: 2.3,
   },
   bengali: {

@@ -1,5 +1,6 @@
 import { respondWithTestAudio } from './audio';
 import { authRoutes } from './auth';
+import { billingRoutes } from './billing';
 import { dailyRoutes } from './daily';
 import { respondWithError, type StandInRoutes } from './responses';
 import { searchRoutes } from './search';
@@ -7,6 +8,7 @@ import { syncRoutes } from './sync';
 
 const ROUTES: StandInRoutes = {
   ...authRoutes,
+  ...billingRoutes,
   ...dailyRoutes,
   ...searchRoutes,
   ...syncRoutes,

@@ -23,6 +23,7 @@ export function createPreviewServices(apiUrl: string): Services {
     appleSignIn: appleSignInStandIn,
     audioPlayer: createPreviewAudioPlayer(),
     audioStore: previewAudioStore,
+    billing: null,
     clock: deviceClock,
     DirectionRoot: PreviewDirectionRoot,
     fileSharing: previewFileSharing,

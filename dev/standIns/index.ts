@@ -2,6 +2,7 @@ import type { Services } from '@/services';
 
 import { applyApiSwitches } from './apiSwitches';
 import { appleSignInStandIn } from './appleSignIn';
+import { createFakeBilling } from './billing';
 import { applyClockOffset, applyOfflineSwitch, applyStorageSwitch } from './deviceSwitches';
 import { applyAudioStorageSwitch, applyPhotoPermissionSwitch } from './mediaSwitches';
 import { applySocketSwitch } from './sockets';
@@ -12,6 +13,7 @@ export function applyStandIns(services: Services): Services {
     ...services,
     appleSignIn: appleSignInStandIn,
     audioStore: applyAudioStorageSwitch(services.audioStore),
+    billing: createFakeBilling(),
     clock: applyClockOffset(services.clock),
     http: applyApiSwitches(services.http),
     keyValueStore: applyStorageSwitch(services.keyValueStore),

@@ -17,6 +17,7 @@ export function createTestServices(seed: Seed = {}): Services {
   return applyStandIns({
     ...createMediaServices(),
     appleSignIn: appleSignInStandIn,
+    billing: null,
     clock: { getNow: () => new Date(), getTimeZone: () => 'UTC' },
     DirectionRoot: DeviceDirectionRoot,
     http: {

@@ -1,6 +1,7 @@
 import type { AppleSignIn } from './appleSignIn';
 import type { AudioPlayer } from './audioPlayer';
 import type { AudioStore } from './audioStore';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { DirectionRoot } from './directionRoot';
 import type { FileSharing } from './fileSharing';
@@ -19,6 +20,8 @@ export interface Services {
   appleSignIn: AppleSignIn;
   audioPlayer: AudioPlayer;
   audioStore: AudioStore;
+  /** Null when the device cannot make purchases. */
+  billing: Billing | null;
   clock: Clock;
   DirectionRoot: DirectionRoot;
   fileSharing: FileSharing;

@@ -1,5 +1,15 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 
-export function BillingProvider({ children }: { children: ReactNode }): ReactNode {
-  return children;
+import { createRequiredContext } from '@/lib/createRequiredContext';
+
+import { InterruptedCalls } from './InterruptedCalls';
+import { useUnfinishedTransactions } from './useUnfinishedTransactions';
+
+const [CallsProvider, useInterruptedCalls] = createRequiredContext<InterruptedCalls>('billing');
+export { useInterruptedCalls };
+
+export function BillingProvider({ children }: { children: ReactNode }): ReactElement {
+  const [interruptedCalls] = useState(() => new InterruptedCalls());
+  useUnfinishedTransactions();
+  return <CallsProvider value={interruptedCalls}>{children}</CallsProvider>;
 }

@@ -1,5 +1,94 @@
+import { openURL } from 'expo-linking';
+import { useRouter } from 'expo-router';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 
-export function SubscriptionSection(): ReactElement | null {
-  return null;
+import { useGetEntitlement, type Entitlement } from '@/api/generated';
+import { ListGroup, ListRow, Notice, Section } from '@/components';
+import { useFormatter, type Formatter } from '@/i18n';
+import { toLocalDate } from '@/lib/localDate';
+import { useServices } from '@/services';
+
+import { restorePurchases } from './purchases';
+import { UsageMeter } from './UsageMeter';
+import { useStoreAction } from './useStoreAction';
+
+/** Returns null when the store holds no subscription that the user could manage. */
+function describeSubscription(
+  entitlement: Entitlement,
+  t: TFunction,
+  { formatDate }: Formatter,
+): string | null {
+  const { state, expiresAt, willRenew } = entitlement;
+  if (state === 'gracePeriod' || state === 'onHold') return t('billing.paymentProblem');
+  if (state === 'paused') return t('billing.paused');
+  if (state !== 'active' || !expiresAt) return null;
+  const date = formatDate(toLocalDate(new Date(expiresAt)), 'dayMonthYear');
+  return t(willRenew ? 'billing.renewsOn' : 'billing.endsOn', { date });
+}
+
+export function SubscriptionSection(): ReactElement {
+  const { t } = useTranslation();
+  const formatter = useFormatter();
+  const { billing } = useServices();
+  const router = useRouter();
+  const storeAction = useStoreAction();
+  const entitlement = useGetEntitlement().data;
+  const status = entitlement && describeSubscription(entitlement, t, formatter);
+  const planId = entitlement?.productId;
+  // A subscription from the other platform's store is managed there.
+  const managementUrl =
+    planId && billing?.store === entitlement.store && billing.getManagementUrl(planId);
+
+  return (
+    <Section label={t('billing.sectionTitle')}>
+      <ListGroup>
+        <UsageMeter />
+        {status ? (
+          <ListRow
+            label={t('billing.productName')}
+            description={status}
+            value={t(
+              planId?.endsWith('yearly') ? 'billing.plans.year.name' : 'billing.plans.month.name',
+            )}
+            testID="subscription-status"
+          />
+        ) : (
+          <ListRow
+            icon="sparkle"
+            label={t('billing.upgrade')}
+            onPress={() => router.push('/paywall')}
+            testID="open-paywall"
+          />
+        )}
+        {status && managementUrl && (
+          <ListRow
+            icon="external-link"
+            label={t('billing.manage')}
+            onPress={() => void openURL(managementUrl)}
+          />
+        )}
+        {billing && (
+          <ListRow
+            icon="rotate-ccw"
+            label={t('billing.restorePurchases')}
+            accessory={
+              storeAction.isRunning ? (
+                <ActivityIndicator aria-label={t('common.loading')} />
+              ) : undefined
+            }
+            onPress={
+              storeAction.isRunning
+                ? undefined
+                : () => storeAction.run(() => restorePurchases(billing))
+            }
+            testID="restore"
+          />
+        )}
+      </ListGroup>
+      {storeAction.result && <Notice {...storeAction.result} testID="purchase-result" />}
+    </Section>
+  );
 }

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createDeviceBilling } from './billing';
 import type { Services } from '../types';
 import { deviceAppleSignIn } from './appleSignIn';
 import { createDeviceAudioPlayer } from './audioPlayer';
@@ -15,12 +16,14 @@ import { deviceSecretStore } from './secretStore';
 import { deviceSockets } from './sockets';
 import { deviceTracking } from './tracking';
 import { deviceViewCapture } from './viewCapture';
+import { storeBilling } from '../../../modules/store-billing';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
     appleSignIn: deviceAppleSignIn,
     audioPlayer: createDeviceAudioPlayer(),
     audioStore: deviceAudioStore,
+    billing: createDeviceBilling(storeBilling),
     clock: deviceClock,
     DirectionRoot: DeviceDirectionRoot,
     fileSharing: deviceFileSharing,

@@ -1,0 +1,56 @@
+import type { Switches } from '../../dev/switches';
+import type { AppDriver } from '../support/AppDriver';
+import type { Scenes } from '../support/scenes';
+import { openPaywallFromToday, setUsage, subscribeFromSettings } from '../support/usage';
+
+async function openOffer(
+  app: AppDriver,
+  switches: Partial<Switches>,
+  expectedTestId: string,
+): Promise<void> {
+  await app.launch({ url: '/paywall', switches });
+  await app.waitFor(expectedTestId);
+}
+
+async function attemptPurchase(
+  app: AppDriver,
+  billingOutcome: Switches['billingOutcome'],
+): Promise<void> {
+  await openOffer(app, { billingOutcome }, 'subscribe');
+  await app.tap('subscribe');
+  await app.waitFor('purchase-result');
+}
+
+async function reopenAsSubscriber(
+  app: AppDriver,
+  aiCalls: number,
+  expectedTestId: string,
+): Promise<void> {
+  await subscribeFromSettings(app);
+  await setUsage(app, aiCalls);
+  await app.relaunch('/paywall');
+  await app.waitFor(expectedTestId);
+}
+
+export const scenes: Scenes = {
+  'over-quota': async (app) => {
+    await openPaywallFromToday(app);
+    // The offset would also move the renewal time that the paywall shows.
+    await app.setSwitches({ clockOffsetDays: 0 });
+    await app.relaunch('/paywall');
+    await app.waitFor('subscribe');
+  },
+  'today-over-quota': async (app) => {
+    await app.launch({ switches: { apiFault: 'quota' } });
+    await app.tap('close-paywall');
+    await app.find('daily-over-quota').scrollIntoViewIfNeeded();
+  },
+  offline: (app) => openOffer(app, { isOffline: true }, 'paywall-offline'),
+  'no-plans': (app) => openOffer(app, { billingOutcome: 'noPlans' }, 'no-plans'),
+  unavailable: (app) => openOffer(app, { billingOutcome: 'unavailable' }, 'purchases-unavailable'),
+  pending: (app) => attemptPurchase(app, 'pending'),
+  refused: (app) => attemptPurchase(app, 'failure'),
+  success: subscribeFromSettings,
+  subscribed: (app) => reopenAsSubscriber(app, 42, 'subscription-status'),
+  limit: (app) => reopenAsSubscriber(app, 200, 'paywall-limit'),
+};

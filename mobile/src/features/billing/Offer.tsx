@@ -1,0 +1,55 @@
+import { useRouter } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Column, Notice, Row } from '@/components';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useServices } from '@/services';
+
+import { PlanPicker } from './PlanPicker';
+import { restorePurchases } from './purchases';
+import type { StoreAction } from './useStoreAction';
+
+/** The plans, or the reason why there are none, above the links that the stores require. */
+export function Offer({ storeAction }: { storeAction: StoreAction }): ReactElement {
+  const { t } = useTranslation();
+  const { billing } = useServices();
+  const isOnline = useIsOnline();
+  const router = useRouter();
+
+  return (
+    <Column gap="sm">
+      {!billing && <Notice message={t('billing.unavailable')} testID="purchases-unavailable" />}
+      {billing && !isOnline && (
+        <Notice icon="wifi-off" message={t('billing.offline')} testID="paywall-offline" />
+      )}
+      {billing && isOnline && <PlanPicker billing={billing} storeAction={storeAction} />}
+      <Row wrap gap="none" justify="center">
+        {billing && (
+          <Button
+            isCompact
+            variant="plain"
+            label={t('billing.restore')}
+            isDisabled={storeAction.isRunning || !isOnline}
+            onPress={() => storeAction.run(() => restorePurchases(billing))}
+            testID="restore"
+          />
+        )}
+        <Button
+          isCompact
+          variant="plain"
+          label={t('billing.terms')}
+          onPress={() => router.push('/terms')}
+          testID="paywall-terms"
+        />
+        <Button
+          isCompact
+          variant="plain"
+          label={t('billing.privacy')}
+          onPress={() => router.push('/privacy')}
+          testID="paywall-privacy"
+        />
+      </Row>
+    </Column>
+  );
+}

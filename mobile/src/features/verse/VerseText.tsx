@@ -13,10 +13,17 @@ interface VerseTextProps {
   align?: TextAlignment;
   /** Smaller, for a card in a list. */
   isCompact?: boolean;
+  /** For a screen that credits the translator once for all its verses. */
+  isCreditHidden?: boolean;
 }
 
 /** A whole verse with its translation and credit, arranged by the user's reading preferences. */
-export function VerseText({ verseKey, align, isCompact }: VerseTextProps): ReactElement {
+export function VerseText({
+  verseKey,
+  align,
+  isCompact,
+  isCreditHidden,
+}: VerseTextProps): ReactElement {
   const { translationLanguage, isArabicFirst, showsTransliteration } = useReadingPreferences();
 
   const original = (

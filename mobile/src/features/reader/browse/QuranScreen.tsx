@@ -19,10 +19,12 @@ import { ContinueReadingCard } from './ContinueReadingCard';
 import { JuzRow, SurahRow } from './DivisionRow';
 import { filterJuzs, filterSurahs } from './filter';
 
+type Division = 'surahs' | 'juzs';
+
 export function QuranScreen(): ReactElement {
   const { t } = useTranslation();
   const { code } = useLanguage();
-  const [division, setDivision] = useState<'surahs' | 'juzs'>('surahs');
+  const [division, setDivision] = useState<Division>('surahs');
   const [filterText, setFilterText] = useState('');
   const matches = useMemo(
     () => (division === 'surahs' ? filterSurahs : filterJuzs)(filterText, code),
@@ -44,7 +46,7 @@ export function QuranScreen(): ReactElement {
         testID="surah-filter"
       />
       {filterText === '' && <ContinueReadingCard />}
-      <SegmentedControl
+      <SegmentedControl<Division>
         label={t('reader.browseBy')}
         options={[
           { value: 'surahs', label: t('reader.surahs') },

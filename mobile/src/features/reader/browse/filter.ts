@@ -1,6 +1,15 @@
 import type { Language } from '@/i18n';
 import { splitFoldedWords } from '@/lib/splitFoldedWords';
-import { getJuzNumber, getSurah, getSurahNames, JUZ_START_KEYS, SURAHS } from '@/quran';
+import {
+  getJuzNumber,
+  getSurah,
+  getSurahNames,
+  JUZ_START_KEYS,
+  parseReference,
+  splitVerseKey,
+  SURAHS,
+  type VerseKey,
+} from '@/quran';
 
 import { parseNumber } from '../parseNumber';
 
@@ -18,16 +27,30 @@ function listFoldedNames(surahNumber: number, language: Language): string[] {
   return [name, meaning, getSurah(surahNumber).arabicName, ...aliases].map(foldName);
 }
 
-/** Matches a number, or any part of a name or of its meaning. Empty text matches all. */
+function findReferencedSurah(text: string): FilterMatch | undefined {
+  const reference = parseReference(text);
+  if (reference?.kind === 'surah') return { number: reference.surahNumber };
+  if (reference?.kind !== 'verses') return undefined;
+  const { surah, ayah } = splitVerseKey(reference.verseKeys[0] as VerseKey);
+  return { number: surah, ayah };
+}
+
+/**
+ * Returns the surah that `text` refers to, in any spelling, and then those with `text` in a name
+ * or its meaning. Empty text matches all.
+ */
 export function filterSurahs(text: string, language: Language): FilterMatch[] {
+  const surahs = SURAHS.map(({ number }) => ({ number }));
   const foldedText = foldName(text);
-  if (foldedText === '') return SURAHS.map(({ number }) => ({ number }));
-  const typedNumber = parseNumber(text, SURAHS.length);
-  return SURAHS.filter(
+  if (foldedText === '') return surahs;
+
+  const referencedSurah = findReferencedSurah(text);
+  const partialMatches = surahs.filter(
     ({ number }) =>
-      number === typedNumber ||
+      number !== referencedSurah?.number &&
       listFoldedNames(number, language).some((name) => name.includes(foldedText)),
-  ).map(({ number }) => ({ number }));
+  );
+  return referencedSurah ? [referencedSurah, ...partialMatches] : partialMatches;
 }
 
 /** Matches a juz by its number, or by a surah that lies in it. */

@@ -19,7 +19,7 @@ export function countRemainingCalls({ dailyLimit, aiCalls }: Usage): number {
 
 /** Also fetches again when the allowance renews. */
 export function useUsage(): UseQueryResult<Usage> {
-  return useGetUsage({
+  return useGetUsage<Usage>({
     query: {
       staleTime: USAGE_STALE_TIME_MS,
       refetchInterval: ({ state: { data, dataUpdatedAt } }) =>

@@ -19,8 +19,8 @@ export interface RecordState {
   outboxEntry: OutboxEntry | null;
 }
 
-// It only has to differ from the other recent changes of the same record.
-function createChangeId(): string {
+/** It only has to differ from the same user's other changes. */
+export function createChangeId(): string {
   return Math.random().toString(36).slice(2);
 }
 

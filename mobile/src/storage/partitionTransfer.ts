@@ -2,7 +2,7 @@
 import { resolveConflict, type ConflictRules } from './conflicts';
 import { isSameJson, type Envelope } from './envelope';
 import { buildPrefix, type RecordAddress } from './keys';
-import { applyLocalEdit } from './outbox';
+import { applyLocalEdit, createChangeId } from './outbox';
 import type { AddressedState, Partition } from './Partition';
 
 const BATCH_SIZE = 500;
@@ -21,7 +21,7 @@ function mergeRecord(
   if (!(collectionName in rules)) return [{ ...target, envelope: source }];
   if (!envelope) return [{ ...target, ...applyLocalEdit(target, source) }];
 
-  const conflict = { base: null, local: source, remote: envelope, conflictId: 'guest' };
+  const conflict = { base: null, local: source, remote: envelope, conflictId: createChangeId() };
   const { merged = envelope, copy } = resolveConflict(rules, collectionName, conflict) ?? {};
   return [
     ...(isSameJson(merged.data, envelope.data)
@@ -58,12 +58,16 @@ export async function copyRecords(
   return copiedKeys;
 }
 
-/** Removes every record except those that wait in the outbox. */
-export async function removeSentRecords(partition: Partition): Promise<void> {
-  const unsentKeys = new Set(
-    (await partition.listAddresses('outbox')).map((each) => partition.buildKey('record', each)),
-  );
-  const keys = await partition.storage.listKeys(buildPrefix(partition.owner, 'record'));
+/** Removes every record except those in the outbox or in `keptCollectionNames`. */
+export async function removeSentRecords(
+  partition: Partition,
+  keptCollectionNames: string[],
+): Promise<void> {
+  const buildKey = (address: RecordAddress): string => partition.buildKey('record', address);
+  const unsentKeys = new Set((await partition.listAddresses('outbox')).map(buildKey));
+  const keys = (await partition.listAddresses('record'))
+    .filter(({ collectionName }) => !keptCollectionNames.includes(collectionName))
+    .map(buildKey);
   await partition.storage.removeRows(keys.filter((key) => !unsentKeys.has(key)));
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, BrandMark, Button, Column, HeroCard, Notice, Row, Screen } from '@/components';
+import { AppText, BrandMark, Button, HeroCard, Notice, Row, Screen } from '@/components';
 import { useSession } from '@/features/session';
 import { spacing } from '@/theme';
 
@@ -26,7 +26,21 @@ export function SignInScreen(): ReactElement {
   const variant = hasSessionEnded ? 'sessionEnded' : introduction;
 
   return (
-    <Screen testID="sign-in-screen">
+    <Screen
+      footer={
+        <>
+          {isAppleAvailable && <AppleSignInButton />}
+          {continueAsGuest.isError && <Notice isError message={t('errors.saveFailed')} />}
+          <Button
+            variant={isAppleAvailable === false ? 'primary' : 'secondary'}
+            label={t('account.continueAsGuest')}
+            onPress={continueAsGuest.mutate}
+            testID="continue-as-guest"
+          />
+        </>
+      }
+      testID="sign-in-screen"
+    >
       <HeroCard style={styles.hero}>
         <BrandMark size={84} />
         <AppText role="heading" variant="title" align="center">
@@ -35,32 +49,22 @@ export function SignInScreen(): ReactElement {
         <AppText align="center">{t(`account.${variant}.message`)}</AppText>
       </HeroCard>
       <BenefitList benefits={isAppleAvailable === false ? GUEST_BENEFITS : ACCOUNT_BENEFITS} />
-      <Column gap="sm">
-        {isAppleAvailable && <AppleSignInButton />}
-        {continueAsGuest.isError && <Notice isError message={t('errors.saveFailed')} />}
+      <Row justify="center" gap="none" wrap>
         <Button
-          variant={isAppleAvailable === false ? 'primary' : 'secondary'}
-          label={t('account.continueAsGuest')}
-          onPress={continueAsGuest.mutate}
-          testID="continue-as-guest"
+          isCompact
+          variant="plain"
+          label={t('legal.terms.title')}
+          onPress={() => router.push('/terms')}
+          testID="open-terms"
         />
-        <Row justify="center" gap="none" wrap>
-          <Button
-            isCompact
-            variant="plain"
-            label={t('legal.terms.title')}
-            onPress={() => router.push('/terms')}
-            testID="open-terms"
-          />
-          <Button
-            isCompact
-            variant="plain"
-            label={t('legal.privacy.title')}
-            onPress={() => router.push('/privacy')}
-            testID="open-privacy"
-          />
-        </Row>
-      </Column>
+        <Button
+          isCompact
+          variant="plain"
+          label={t('legal.privacy.title')}
+          onPress={() => router.push('/privacy')}
+          testID="open-privacy"
+        />
+      </Row>
     </Screen>
   );
 }

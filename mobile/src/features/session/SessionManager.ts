@@ -22,6 +22,9 @@ import {
   type Session,
 } from './session';
 
+// Drafts are never synced, so signing out must not remove them.
+const UNSENT_TEXT_COLLECTIONS = ['journalDrafts'];
+
 /** Owns the session record, the access token and the record store of each owner. */
 export class SessionManager {
   readonly deviceStore: RecordStore;
@@ -108,7 +111,7 @@ export class SessionManager {
       const { owner } = await this.loadSession();
       await this.saveSession(INITIAL_SESSION);
       this.onUserChange();
-      await removeSentRecords((await this.closeStore(owner)).partition);
+      await removeSentRecords((await this.closeStore(owner)).partition, UNSENT_TEXT_COLLECTIONS);
       await this.tokens.deleteToken();
       await clearDeviceData(this.services);
     });

@@ -9,6 +9,8 @@ from manhal.audio.router import router as audio_router
 from manhal.auth.apple.router import router as apple_sign_in_router
 from manhal.auth.router import router as auth_router
 from manhal.billing.router import router as billing_router
+from manhal.chat.router import router as chat_router
+from manhal.commentary.router import router as commentary_router
 from manhal.daily.router import router as daily_router
 from manhal.daily.selection.pool import load_pool
 from manhal.dependencies import Dependencies
@@ -19,6 +21,7 @@ from manhal.http.operation_ids import build_operation_id
 from manhal.http.request_log import RequestLogMiddleware
 from manhal.quota.router import router as quota_router
 from manhal.realtime.router import router as realtime_router
+from manhal.reports.router import router as reports_router
 from manhal.search.router import router as search_router
 from manhal.settings import Settings
 from manhal.sync.router import router as sync_router
@@ -32,10 +35,13 @@ ROUTERS: list[APIRouter] = [
     audio_router,
     auth_router,
     billing_router,
+    chat_router,
+    commentary_router,
     daily_router,
     health_router,
     quota_router,
     realtime_router,
+    reports_router,
     search_router,
     sync_router,
 ]
@@ -50,6 +56,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
             # Reading the pool here makes a missing corpus fail the start instead of a request.
             load_pool(dependencies.corpus)
             dependencies.search.warm_up()
+            dependencies.chat_retriever.warm_up()
             yield
 
     app = create_routed_app()

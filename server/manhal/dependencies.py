@@ -13,6 +13,7 @@ from manhal.auth.apple.client import build_apple_sign_in
 from manhal.auth.apple.gateway import AppleSignInGateway
 from manhal.billing.factory import build_store_gateways
 from manhal.billing.gateway import StoreGateways
+from manhal.chat.retrieval import ChatRetriever
 from manhal.corpus.corpus import Corpus
 from manhal.database.engine import Database
 from manhal.generation.factory import build_generator
@@ -32,6 +33,7 @@ class Dependencies:
 
     apple_sign_in: AppleSignInGateway
     audio_library: AudioLibrary
+    chat_retriever: ChatRetriever
     corpus: Corpus
     database: Database
     event_hub: EventHub
@@ -47,16 +49,18 @@ def build_dependencies(settings: Settings) -> Dependencies:
     corpus = Corpus(settings.corpus.directory)
     database = Database(settings.database)
     situation_matcher = SituationMatcher(corpus)
+    search = SearchService(settings.search, corpus, situation_matcher)
     return Dependencies(
         apple_sign_in=build_apple_sign_in(settings.apple_sign_in),
         audio_library=RecitationLibrary(settings.audio),
+        chat_retriever=ChatRetriever(corpus, search, situation_matcher),
         corpus=corpus,
         database=database,
         event_hub=EventHub(settings.database),
         job_queue=JobQueue(create_celery_app(settings.jobs, settings.database)),
         generator=build_generator(settings.llm, corpus),
         rate_limiter=RateLimiter(settings.rate_limit.storage_url),
-        search=SearchService(settings.search, corpus, situation_matcher),
+        search=search,
         situation_matcher=situation_matcher,
         store_gateways=build_store_gateways(settings.app_store, settings.google_play),
     )

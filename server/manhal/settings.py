@@ -9,6 +9,7 @@ from manhal.database.settings import DatabaseSettings
 from manhal.generation.settings import LlmSettings
 from manhal.http.settings import RateLimitSettings
 from manhal.jobs.settings import JobSettings
+from manhal.reports.settings import ReportSettings
 from manhal.search.settings import SearchSettings
 
 
@@ -26,4 +27,5 @@ class Settings:
     jobs: JobSettings = field(default_factory=JobSettings)
     llm: LlmSettings = field(default_factory=LlmSettings)
     rate_limit: RateLimitSettings = field(default_factory=RateLimitSettings)
+    reports: ReportSettings = field(default_factory=ReportSettings)
     search: SearchSettings = field(default_factory=SearchSettings)

@@ -23,6 +23,7 @@ class LoopbackServer:
     reply: Reply = field(default_factory=lambda: Reply([], status=503))
     paths: list[str] = field(default_factory=list)
     bodies: list[bytes] = field(default_factory=list)
+    request_received: asyncio.Event = field(default_factory=asyncio.Event)
     client_disconnected: asyncio.Event = field(default_factory=asyncio.Event)
 
     async def handle_connection(self, reader, writer):
@@ -30,6 +31,7 @@ class LoopbackServer:
         length_field = head.lower().partition("content-length:")[2] or "0"
         self.paths.append(head.split()[1])
         self.bodies.append(await reader.readexactly(int(length_field.split()[0])))
+        self.request_received.set()
         reply = self.reply
         writer.write(
             f"HTTP/1.1 {reply.status} Status\r\nContent-Type: {reply.content_type}\r\n"

@@ -10,4 +10,4 @@ from manhal.generation.settings import LlmSettings
 def build_generator(settings: LlmSettings, corpus: Corpus) -> GuidanceGenerator:
     if settings.base_url is None:
         return ExtractiveGenerator(corpus)
-    return LlmGenerator(LlmClient(settings), QuranTextDetector(corpus.quran))
+    return LlmGenerator(LlmClient(settings), QuranTextDetector(corpus.quran), corpus)

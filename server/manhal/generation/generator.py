@@ -1,5 +1,8 @@
+from collections.abc import AsyncGenerator
 from typing import Protocol
 
+from manhal.generation.chat_text import ChatContext
+from manhal.generation.commentary_text import CommentaryContext, CommentaryText
 from manhal.generation.daily_text import DailyContext, DailyText
 
 
@@ -11,3 +14,8 @@ class GuidanceGenerator(Protocol):
         """Changes whenever cached output must be generated again."""
 
     async def generate_daily(self, context: DailyContext) -> DailyText: ...
+
+    async def generate_commentary(self, context: CommentaryContext) -> CommentaryText: ...
+
+    def stream_chat(self, context: ChatContext) -> AsyncGenerator[str, None]:
+        """Yield text that cites at least one retrieved verse. Closing it stops the generation."""

@@ -24,7 +24,7 @@ ANSWER = {
 def generate_from_answer(corpus, model_server, detector):
     async def generate_from_answer(answer, **options):
         model_server.reply = build_completion_reply(json.dumps(answer))
-        generator = LlmGenerator(LlmClient(model_server.build_settings()), detector)
+        generator = LlmGenerator(LlmClient(model_server.build_settings()), detector, corpus)
         return await generator.generate_daily(build_context(corpus, **options))
 
     return generate_from_answer

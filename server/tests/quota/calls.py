@@ -16,3 +16,7 @@ async def spend_calls(database, user_id, attempt_count, zone=UTC_ZONE):
         except QuotaExceededError:
             return admitted_count
     return attempt_count
+
+
+async def count_ai_calls(client):
+    return (await client.get("/usage")).json()["aiCalls"]

@@ -1,23 +1,16 @@
 """Checks on a model's text that a JSON schema cannot express."""
 
-import re
 import unicodedata
 from collections.abc import Container
 
 from manhal.corpus.identifiers import Language
+from manhal.generation.citations import find_cited_keys
 from manhal.generation.errors import GenerationError
 from manhal.generation.llm.quran_detector import QuranTextDetector
 from manhal.schemas import UNSTORABLE_CHARACTER
 
-# `\d` matches Arabic and Bengali digits too.
-VERSE_REFERENCE = re.compile(r"(?<!\d)(\d{1,3}):(\d{1,3})(?!\d)")
 NON_LATIN_SCRIPTS = {Language.AR: "ARABIC", Language.UR: "ARABIC", Language.BN: "BENGALI"}
 MIN_SCRIPT_SHARE = 0.8
-
-
-def find_verse_references(text: str) -> list[str]:
-    """Return every `surah:ayah` in `text` with ASCII digits, whether or not the verse exists."""
-    return [f"{int(surah)}:{int(ayah)}" for surah, ayah in VERSE_REFERENCE.findall(text)]
 
 
 def is_in_language_script(text: str, language: Language) -> bool:
@@ -37,5 +30,5 @@ def check_generated_text(
         raise GenerationError("The model's text quotes or imitates the Quran.")
     if not is_in_language_script(text, language):
         raise GenerationError(f"The model's text is not in the script of language {language}.")
-    if any(key not in given_verse_keys for key in find_verse_references(text)):
+    if any(key not in given_verse_keys for key in find_cited_keys(text)):
         raise GenerationError("The model's text cites a verse that it was not given.")

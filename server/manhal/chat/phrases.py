@@ -1,0 +1,53 @@
+"""Matches the phrases of the content library. Their syntax is described in docs/guide.md."""
+
+import re
+from collections.abc import Iterable
+from functools import cache
+from itertools import chain
+
+from manhal.corpus.corpus import Corpus
+from manhal.corpus.identifiers import Language
+from manhal.corpus.json_files import read_json_file
+from manhal.search.folding import Folding
+
+PHRASE_FILES = ("safety.json", "chat-intents.json")
+LITERAL = re.compile(r"[^ ()|?!^$*~-]+")
+
+
+class PhraseMatcher:
+    """A message may be in any language, so each kind of phrase is matched in all nine."""
+
+    def __init__(self, corpus: Corpus) -> None:
+        directory = corpus.library.directory
+        self._folding = Folding(directory)
+        self._patterns = {
+            kind: self.compile_phrases(chain(*phrases.values()))
+            for file_name in PHRASE_FILES
+            for kind, phrases in read_json_file(
+                directory / file_name, dict[str, dict[Language, list[str]]]
+            ).items()
+        }
+
+    def has_phrase(self, kind: str, text: str) -> bool:
+        text = self.fold_text(text)
+        if exceptions := self._patterns.get(f"{kind}Exceptions"):
+            text = exceptions.sub(" _", text)
+        return self._patterns[kind].search(text) is not None
+
+    def remove_phrases(self, kind: str, text: str) -> str:
+        """Return the rest of `text`, folded."""
+        return self._patterns[kind].sub("", self.fold_text(text))
+
+    def fold_text(self, text: str) -> str:
+        return " ".join(self._folding.split_words(text))
+
+    def compile_phrases(self, phrases: Iterable[str]) -> re.Pattern[str]:
+        """Return a pattern for folded text. An Arabic conjunction may precede a phrase."""
+        source = LITERAL.sub(lambda match: self.fold_text(match[0]), "|".join(phrases))
+        source = source.replace("*", "[^ ]*").replace(" ~", "(?: [^ ]+){0,4}").replace("-", " ?")
+        return re.compile(f"(?:^| )[وف]?(?:{source})(?= |$)")
+
+
+@cache
+def load_phrase_matcher(corpus: Corpus) -> PhraseMatcher:
+    return PhraseMatcher(corpus)

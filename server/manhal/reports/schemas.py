@@ -1,0 +1,33 @@
+from enum import StrEnum
+from typing import Annotated
+
+from fastapi import UploadFile
+from pydantic import Field
+
+from manhal.schemas import ApiModel, SafeText
+
+
+class ReportReason(StrEnum):
+    INACCURATE = "inaccurate"
+    DISRESPECTFUL = "disrespectful"
+    HARMFUL = "harmful"
+    UNHELPFUL = "unhelpful"
+    OTHER = "other"
+
+
+class ReportSource(StrEnum):
+    DAILY = "daily"
+    COMMENTARY = "commentary"
+    CHAT = "chat"
+
+
+class ReportForm(ApiModel):
+    reason: ReportReason
+    text: Annotated[SafeText, Field(min_length=1, max_length=20_000)] = Field(
+        description="The generated text that is reported."
+    )
+    source: ReportSource | None = None
+    comment: Annotated[SafeText, Field(max_length=1000)] = ""
+    screenshot: UploadFile | None = Field(
+        default=None, description="A PNG or JPEG image.", json_schema_extra={"format": "binary"}
+    )

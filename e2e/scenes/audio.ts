@@ -1,10 +1,11 @@
+import { waitForPlayback } from '../support/audio';
 import type { Scenes } from '../support/scenes';
 
 export const scenes: Scenes = {
   'bar-in-reader': async (app) => {
     await app.launch({ url: '/surah/2?ayah=255' });
     await app.tap('play-2:255');
-    await app.page.waitForFunction(() => (document.querySelector('audio')?.currentTime ?? 0) > 1);
+    await waitForPlayback(app.page);
     await app.tap('toggle-playback');
   },
   'bar-on-tab': async (app) => {

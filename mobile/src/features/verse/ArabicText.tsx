@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText, type AppTextProps } from '@/components';
 import { getQuranFontStyle } from '@/theme';
 
+import { attachPauseSigns } from './attachPauseSigns';
 import { useReadingPreferences } from './readingPreferences';
 
 interface ArabicTextProps extends AppTextProps {
@@ -11,7 +12,7 @@ interface ArabicTextProps extends AppTextProps {
 }
 
 /** Quran text in the user's font and size. Its children must come from the corpus. */
-export function ArabicText({ scale = 1, style, ...rest }: ArabicTextProps): ReactElement {
+export function ArabicText({ scale = 1, style, children, ...rest }: ArabicTextProps): ReactElement {
   const { quranFont, arabicFontSize } = useReadingPreferences();
   return (
     <AppText
@@ -20,6 +21,8 @@ export function ArabicText({ scale = 1, style, ...rest }: ArabicTextProps): Reac
       testID="arabic-text"
       style={[getQuranFontStyle(quranFont, arabicFontSize * scale), style]}
       {...rest}
-    />
+    >
+      {typeof children === 'string' ? attachPauseSigns(children) : children}
+    </AppText>
   );
 }

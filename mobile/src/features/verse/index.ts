@@ -1,4 +1,5 @@
 export { ArabicText } from './ArabicText';
+export { attachPauseSigns } from './attachPauseSigns';
 export { useReadingPreferences, type ReadingPreferences } from './readingPreferences';
 export { describeEdition, TranslationCredit } from './TranslationCredit';
 export { useOpenVerse } from './useOpenVerse';

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, BrandMark, Row } from '@/components';
+import { attachPauseSigns } from '@/features/verse';
 import { getTranslator, type Language } from '@/i18n';
 
 import { getTemplate } from '../templates';
@@ -49,7 +50,7 @@ export function VerseImage(props: VerseImageProps): ReactElement {
                 allowFontScaling={false}
                 style={[getBlockStyle(block), { color: template.textColor }]}
               >
-                {block.text}
+                {attachPauseSigns(block.text)}
               </AppText>
             </View>
           ))}

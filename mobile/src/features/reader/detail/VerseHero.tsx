@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, HeroCard, Row, Tag } from '@/components';
+import { PlayButton } from '@/features/audio';
+import { BookmarkButton } from '@/features/bookmarks';
+import { ShareButton } from '@/features/share';
+import { VerseText } from '@/features/verse';
+import { useLanguage } from '@/i18n';
+import { formatVerseKey, getArabicText, getJuzNumber, isSajdaVerse, type VerseKey } from '@/quran';
+import { spacing } from '@/theme';
+
+import { CopyButton } from './CopyButton';
+
+// A longer verse is hard to follow when centred, and would push its buttons off the screen.
+const MAX_SHORT_VERSE_LENGTH = 220;
+
+export function VerseHero({ verseKey }: { verseKey: VerseKey }): ReactElement {
+  const { t } = useTranslation();
+  const { code } = useLanguage();
+  const isShort = getArabicText(verseKey).length <= MAX_SHORT_VERSE_LENGTH;
+
+  const actions = (
+    <Row wrap justify="space-between" style={{ paddingTop: spacing.xs }}>
+      <PlayButton verseKey={verseKey} variant="primary" hasLabel />
+      <Row>
+        <CopyButton verseKey={verseKey} />
+        <BookmarkButton verseKey={verseKey} variant="onHero" />
+        <ShareButton verseKey={verseKey} variant="onHero" />
+      </Row>
+    </Row>
+  );
+
+  return (
+    <HeroCard>
+      <Row justify="space-between">
+        <Row wrap fill>
+          <Tag
+            background="heroControl"
+            label={t('reader.juz', { number: getJuzNumber(verseKey) })}
+          />
+          {isSajdaVerse(verseKey) && <Tag background="highlight" label={t('reader.sajda')} />}
+        </Row>
+        <AppText variant="smallStrong">{formatVerseKey(verseKey, code)}</AppText>
+      </Row>
+      {!isShort && actions}
+      <VerseText verseKey={verseKey} align={isShort ? 'center' : 'start'} />
+      {isShort && actions}
+    </HeroCard>
+  );
+}

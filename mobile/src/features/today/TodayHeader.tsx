@@ -9,6 +9,8 @@ import { useFormatter } from '@/i18n';
 import { shiftDate, type LocalDate } from '@/lib/localDate';
 import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
+const SHORT_NAME_LENGTH = 7;
+
 export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatHijriDate, formatNumber } = useFormatter();
@@ -28,7 +30,7 @@ export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
       </AppText>
       <Row>
         <Column fill>
-          <AppText role="heading" variant="title" size={26}>
+          <AppText role="heading" variant="title" size={name.length > SHORT_NAME_LENGTH ? 20 : 26}>
             {name ? t('today.greetingNamed', { name }) : t('today.greeting')}
           </AppText>
         </Column>

@@ -28,6 +28,10 @@ export function VerseList({ surahNumber, initialAyah, ...props }: VerseListProps
   const listRef = useRef<FlashListRef<number>>(null);
   const isMotionReduced = useReducedMotion();
   const currentVerseKey = useCurrentVerseKey();
+  // Near the end of a surah the requested verse cannot reach the top, so it is pointed out.
+  const requestedKey = initialAyah > 1 ? `${surahNumber}:${initialAyah}` : undefined;
+  const isRecited = currentVerseKey?.startsWith(`${surahNumber}:`);
+  const highlightedKey = isRecited ? currentVerseKey : requestedKey;
   const indexes = useMemo(
     () => Array.from({ length: getSurah(surahNumber).verseCount + 1 }, (_, index) => index),
     [surahNumber],
@@ -42,7 +46,7 @@ export function VerseList({ surahNumber, initialAyah, ...props }: VerseListProps
   function renderItem({ item: index }: { item: number }): ReactElement {
     if (index === HEADING_INDEX) return <SurahHeading surahNumber={surahNumber} />;
     const verseKey = `${surahNumber}:${index}`;
-    return <VerseRow verseKey={verseKey} isHighlighted={verseKey === currentVerseKey} />;
+    return <VerseRow verseKey={verseKey} isHighlighted={verseKey === highlightedKey} />;
   }
 
   return (

@@ -8,9 +8,9 @@ import { getTranslator, type Language } from '@/i18n';
 import { getTemplate } from '../templates';
 import { CANVAS_WIDTH, GEOMETRIES, getScaledHeight, TEXT_WIDTH } from './geometry';
 import { ImageCaption } from './ImageCaption';
-import { BLOCK_GAP, type ShareDraft } from './planImages';
+import type { ShareDraft } from './planImages';
 import { ShrinkToFit } from './ShrinkToFit';
-import { getBlockStyle, type TextBlock } from './textMetrics';
+import { getBlockGap, getBlockStyle, type TextBlock } from './textMetrics';
 import { TemplateBackground } from '../templates/TemplateBackground';
 
 export interface ImageContent {
@@ -43,7 +43,7 @@ export function VerseImage(props: VerseImageProps): ReactElement {
       <View style={[styles.canvas, canvasStyle]}>
         <ShrinkToFit width={TEXT_WIDTH} height={textHeight} onFit={props.onReady}>
           {blocks.map((block) => (
-            <View key={block.language ?? 'quran'} style={styles.block}>
+            <View key={block.language ?? 'quran'} style={{ paddingBottom: getBlockGap(block) }}>
               <AppText
                 language={block.language ?? 'ar'}
                 align="center"
@@ -82,6 +82,5 @@ export function VerseImage(props: VerseImageProps): ReactElement {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   canvas: { width: CANVAS_WIDTH, alignItems: 'center' },
-  block: { paddingBottom: BLOCK_GAP },
   mark: { height: 32 },
 });

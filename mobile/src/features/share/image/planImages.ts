@@ -6,7 +6,6 @@ import { GEOMETRIES, type Aspect } from './geometry';
 import { splitText } from './splitText';
 import { estimateBlockHeight, type TextBlock } from './textMetrics';
 
-export const BLOCK_GAP = 12;
 export const REFERENCE_SIZE = 16;
 export const CREDIT_SIZE = 12;
 export const DIVIDER_HEIGHT = 14;
@@ -34,7 +33,7 @@ function fitImages(images: Passage[][], maxHeight: number): TextBlock[][] | unde
   const applyLevel = (sizeLevel: number): TextBlock[][] =>
     images.map((passages) => passages.map((passage) => ({ ...passage, sizeLevel })));
   const isFitting = (blocks: TextBlock[]): boolean =>
-    blocks.reduce((sum, block) => sum + estimateBlockHeight(block) + BLOCK_GAP, 0) <= maxHeight;
+    blocks.reduce((sum, block) => sum + estimateBlockHeight(block), 0) <= maxHeight;
   return SIZE_LEVELS.map(applyLevel).find((candidate) => candidate.every(isFitting));
 }
 

@@ -27,8 +27,13 @@ export interface TextBlock {
 
 export function getBlockStyle({ language, sizeLevel }: TextBlock): TextStyle {
   return language
-    ? getFontStyle('body', LANGUAGES[language], 16 + sizeLevel * 12)
+    ? getFontStyle('body', LANGUAGES[language], 16 + sizeLevel * 8)
     : getQuranFontStyle(QURAN_FONT, 23 + sizeLevel * 35);
+}
+
+/** Returns the space under the block. */
+export function getBlockGap({ sizeLevel }: TextBlock): number {
+  return 12 + sizeLevel * 10;
 }
 
 /** Wraps words of average characters, since React Native cannot measure text before layout. */
@@ -47,5 +52,5 @@ export function estimateBlockHeight(block: TextBlock): number {
       lineLength = wordLength;
     }
   }
-  return lineCount * lineHeight;
+  return lineCount * lineHeight + getBlockGap(block);
 }

@@ -11,9 +11,9 @@ const GOLD = '#D9BC6C';
 function buildArchPath({ height, textTop }: Geometry, inset: number): string {
   const center = CANVAS_WIDTH / 2;
   const halfWidth = center - inset;
-  const apexY = textTop * 0.3 + inset - 34;
-  const shoulderY = textTop * 1.1 + 50;
-  const curveY = textTop * 0.62 + inset - 34;
+  const apexY = textTop * 0.12 + (inset - 28) * 1.6;
+  const shoulderY = textTop + 40;
+  const curveY = textTop * 0.5 + (inset - 28) * 1.6;
   const buildCurve = (side: number): string[] => [
     `${center + side * halfWidth} ${curveY}`,
     `${center + side * 70} ${curveY + textTop * 0.25}`,

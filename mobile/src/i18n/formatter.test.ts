@@ -74,3 +74,9 @@ test.each([
 ])('the device languages %j select %s', (deviceLanguages, expected) => {
   expect(matchLanguage(deviceLanguages)).toBe(expected);
 });
+
+test('an Arabic date inside a sentence is not isolated, so it keeps its order', () => {
+  const date = createFormatter('ar').formatDate('2028-01-11', 'dayMonthYear');
+
+  expect(getTranslator('ar')('billing.renewsOn', { date })).toContain('في ١١ يناير');
+});

@@ -18,6 +18,8 @@ export interface Formatter {
   /** `time` is HH:mm. */
   formatTime(time: string): string;
   formatDateTime(instant: Date): string;
+  /** Skips absent phrases. */
+  joinPhrases(phrases: (string | null | undefined)[]): string;
   /** `weekday` 0 is Sunday. */
   getWeekdayInitial(weekday: number): string;
 }
@@ -65,6 +67,7 @@ export function createFormatter(language: Language): Formatter {
         date: formatDate(toLocalDate(instant), 'dayMonth'),
         time: formatTime(lightFormat(instant, 'HH:mm')),
       }),
+    joinPhrases: (phrases) => phrases.filter(Boolean).join(LANGUAGES[language].phraseSeparator),
     getWeekdayInitial: (weekday) => getName('weekdayInitials', weekday),
   };
 }

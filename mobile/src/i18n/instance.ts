@@ -3,7 +3,7 @@ import './pluralRules';
 import { createInstance, type FormatterModule, type i18n, type TFunction } from 'i18next';
 
 import { LANGUAGES, type Language } from './languages';
-import { formatNumber, isolateText } from './numbers';
+import { formatNumber, isolateForeignText } from './numbers';
 
 const LOCALE_LOADERS: Record<Language, () => object> = {
   en: () => require('./locales/en.json'),
@@ -26,7 +26,9 @@ function createValueFormatter(language: Language): FormatterModule {
     addCached: () => undefined,
     format(value: unknown) {
       if (typeof value === 'number') return formatNumber(value, language);
-      return LANGUAGES[language].direction === 'rtl' ? isolateText(String(value)) : String(value);
+      return LANGUAGES[language].direction === 'rtl'
+        ? isolateForeignText(String(value))
+        : String(value);
     },
   };
 }

@@ -12,6 +12,8 @@ export interface LanguageInfo {
   digits: string;
   groupSeparator: string;
   decimalSeparator: string;
+  /** Stands between short phrases on one line. */
+  phraseSeparator: string;
   /** 0 is Sunday. */
   weekStartsOn: 0 | 1 | 6;
   uses24HourClock: boolean;
@@ -23,6 +25,7 @@ const DEFAULTS = {
   digits: '0123456789',
   groupSeparator: ',',
   decimalSeparator: '.',
+  phraseSeparator: ' · ',
   weekStartsOn: 1,
   uses24HourClock: false,
 } as const;
@@ -40,6 +43,8 @@ export const LANGUAGES: Record<Language, LanguageInfo> = {
     digits: '٠١٢٣٤٥٦٧٨٩',
     groupSeparator: '٬',
     decimalSeparator: '٫',
+    // A middle dot looks like the Arabic zero.
+    phraseSeparator: ' | ',
     weekStartsOn: 6,
   },
   tr: { ...DEFAULTS, ...DECIMAL_COMMA, code: 'tr', nativeName: 'Türkçe' },

@@ -19,7 +19,12 @@ export function isolateLeftToRight(text: string): string {
   return `\u2066${text}\u2069`;
 }
 
-/** Keeps a fragment of unknown direction from reordering the text around it. */
-export function isolateText(text: string): string {
-  return `\u2068${text}\u2069`;
+const STARTS_WITH_ARABIC_SCRIPT = /^[^A-Za-z]*[\u0621-\u064A\u0671-\u06D3]/;
+
+/**
+ * Keeps a name or a price from reordering the right-to-left text around it. Arabic script is left
+ * as it is: Android takes a paragraph's direction from its first letter outside any isolate.
+ */
+export function isolateForeignText(text: string): string {
+  return STARTS_WITH_ARABIC_SCRIPT.test(text) ? text : `\u2068${text}\u2069`;
 }

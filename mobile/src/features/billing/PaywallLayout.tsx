@@ -37,10 +37,14 @@ export function PaywallLayout({
         <Column
           gap="sm"
           align="center"
-          style={[styles.hero, { paddingTop: insets.top + spacing.xxxl + spacing.md }]}
+          style={[
+            styles.hero,
+            Boolean(footer) && styles.tallHero,
+            { paddingTop: insets.top + spacing.xxxl + spacing.md },
+          ]}
         >
           <StarPattern height={220} />
-          <BrandMark size={68} />
+          <BrandMark size={footer ? 96 : 68} />
           <AppText role="heading" variant="title" size={26} align="center">
             {title}
           </AppText>
@@ -50,7 +54,7 @@ export function PaywallLayout({
         </Column>
         <Column gap="xl" style={styles.content}>
           {children}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer}
         </Column>
       </ScrollView>
       <View style={[styles.close, { top: insets.top + spacing.md }]}>
@@ -77,7 +81,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.hero,
     overflow: 'hidden',
   },
-  content: { flexGrow: 1, padding: SCREEN_MARGIN },
-  footer: { marginTop: 'auto' },
+  tallHero: { flexGrow: 1, justifyContent: 'center' },
+  content: { padding: SCREEN_MARGIN },
   close: { position: 'absolute', end: SCREEN_MARGIN },
 }));

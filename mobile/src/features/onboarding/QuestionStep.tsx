@@ -6,6 +6,7 @@ import { AppText, Button, Column, Screen, SectionLabel } from '@/components';
 import { MAX_TOPIC_COUNT, ONBOARDING_STEP_COUNT, useProfile } from '@/features/profile';
 import { getQuestionTexts, QuestionForm, useAnswerForm } from '@/features/questions';
 import { useReportSaveFailure } from '@/hooks/useReportSaveFailure';
+import { useFormatter } from '@/i18n';
 import { durations, spacing } from '@/theme';
 
 import { StepHeader } from './StepHeader';
@@ -20,6 +21,7 @@ export function QuestionStep({
   stepNumber: number;
 }): ReactElement {
   const { t } = useTranslation();
+  const { joinPhrases } = useFormatter();
   const { name, topics } = useProfile();
   const form = useAnswerForm(step.questionId);
   const moveToStep = useMoveToStep();
@@ -29,7 +31,9 @@ export function QuestionStep({
   const position = t('common.countOfTotal', { current: stepNumber, total: ONBOARDING_STEP_COUNT });
   const topicCount = t('common.countOfTotal', { current: topics.length, total: MAX_TOPIC_COUNT });
   const continueLabel =
-    step.questionId === 'topics' ? `${t('common.continue')} · ${topicCount}` : t('common.continue');
+    step.questionId === 'topics'
+      ? joinPhrases([t('common.continue'), topicCount])
+      : t('common.continue');
   const canContinue = form.isValid && !(step.isRequired && form.value === null);
   const greetsByName = step.questionId === 'knowledgeLevel' && name !== '';
 
@@ -54,7 +58,7 @@ export function QuestionStep({
     >
       <Animated.View entering={FadeIn.duration(durations.normal)} style={{ gap: spacing.xl }}>
         <Column gap="sm">
-          <SectionLabel label={`${t(`onboarding.chapters.${step.chapter}`)} · ${position}`} />
+          <SectionLabel label={joinPhrases([t(`onboarding.chapters.${step.chapter}`), position])} />
           {greetsByName && <AppText variant="lead">{t('onboarding.greeting', { name })}</AppText>}
           <AppText role="heading" variant="title" size={26}>
             {title}

@@ -61,7 +61,7 @@ export function describeAnswer(
       return { text: answers.name || null };
     case 'topics': {
       const names = answers.topics.map((topic) => getTopicTexts(topic, uiLanguage).name);
-      return { text: names.join(' · ') || t('questions.topics.all') };
+      return { text: formatter.joinPhrases(names) || t('questions.topics.all') };
     }
     case 'primaryTopic':
       return { text: answers.primaryTopic && getTopicTexts(answers.primaryTopic, uiLanguage).name };

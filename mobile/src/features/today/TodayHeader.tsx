@@ -13,7 +13,7 @@ const SHORT_NAME_LENGTH = 7;
 
 export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatHijriDate, formatNumber } = useFormatter();
+  const { formatDate, formatHijriDate, formatNumber, joinPhrases } = useFormatter();
   const router = useRouter();
   const styles = useStyles();
   const { name, hijriOffsetDays } = useProfile();
@@ -26,7 +26,7 @@ export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
   return (
     <Column gap="none" style={styles.header}>
       <AppText variant="caption" color="secondaryText" testID="today-date">
-        {dates.filter(Boolean).join(' · ')}
+        {joinPhrases(dates)}
       </AppText>
       <Row>
         <Column fill>

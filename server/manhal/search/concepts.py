@@ -16,14 +16,16 @@ from manhal.search.arrays import (
 from manhal.search.index.model import SearchModel
 from manhal.search.layout import VerseLayout
 from manhal.search.query import Query
+from manhal.search.similarity import score_latent_similarity
+from manhal.search.thesaurus import Equivalents, Thesaurus
 
-SYNONYM_WEIGHT = 0.6
+RARE_MATCH_EXPONENT = 0.5
 TRANSLATION_COUNT = 3
 TRANSLATION_WEIGHT = 0.8
 MIN_TRANSLATION_COSINE = 0.3
 MIN_RELATIVE_TRANSLATION_COSINE = 0.75
 
-MAX_EVIDENCE_VERSE_COUNT = 200
+MAX_EVIDENCE_VERSE_COUNT = 60
 ASSOCIATED_TERM_COUNT = 20
 ASSOCIATION_WEIGHT = 0.5
 ASSOCIATION_SATURATION = 0.2
@@ -32,7 +34,8 @@ COSINE_SHRINKAGE = 0.7
 FULL_COHERENCE = 0.3
 COHERENCE_EXPONENT = 0.3
 
-NEIGHBOR_WEIGHT = 0.3
+LATENT_WEIGHT = 0.15
+NEIGHBOR_WEIGHT = 0.25
 PASSAGE_WEIGHT = 0.3
 # Below 1, matching every stem weakly beats matching a few strongly.
 RELEVANCE_EXPONENT = 0.7
@@ -45,6 +48,8 @@ class Concept:
     relevance: FloatArray
     # The terms that stand for the stem, in any language.
     term_ids: frozenset[int]
+    # From 0 to 1: how surely the stem is a word that the corpus uses.
+    recognition: float
 
 
 def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict[int, float]:
@@ -54,8 +59,9 @@ def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict
     products = sum_rows(model.parallel_text_english_terms, rows, occurrences[rows])
     cosines = compute_cosines(products, occurrences, model.english_parallel_squared_norms)
     minimum = max(MIN_TRANSLATION_COSINE, MIN_RELATIVE_TRANSLATION_COSINE * float(cosines.max()))
+    weight = TRANSLATION_WEIGHT * max(variants.values(), default=0)
     return {
-        int(term_id): TRANSLATION_WEIGHT * float(cosines[term_id]) ** 0.5
+        int(term_id): weight * float(cosines[term_id]) ** 0.5
         for term_id in find_top_indexes(cosines, TRANSLATION_COUNT)
         if cosines[term_id] > minimum
     }
@@ -80,13 +86,26 @@ def find_associated_terms(model: SearchModel, matches: FloatArray) -> tuple[IntA
     return term_ids, cosines[term_ids]
 
 
+def match_verses(
+    model: SearchModel, term_weights: dict[int, float], expressions: Equivalents
+) -> FloatArray:
+    matches = take_row_maximum(model.term_verses, term_weights)
+    for term_ids, weight in expressions.items():
+        rows = [take_row_maximum(model.term_verses, {term_id: weight}) for term_id in term_ids]
+        matches = np.maximum(matches, np.min(rows, axis=0))
+    if term_weights and matches.any():
+        # A word that only a note or a tag uses is still the best evidence for its subject.
+        matches *= max(1, 0.5 * max(term_weights.values()) / matches.max()) ** RARE_MATCH_EXPONENT
+    return matches
+
+
 def expand_stem(
-    model: SearchModel, layout: VerseLayout, variants: dict[int, float], synonyms: list[list[int]]
+    model: SearchModel, layout: VerseLayout, variants: dict[int, float], equivalents: Equivalents
 ) -> Concept:
-    matches = take_row_maximum(model.term_verses, variants)
-    for synonym in synonyms:
-        words = [take_row_maximum(model.term_verses, {word: SYNONYM_WEIGHT}) for word in synonym]
-        matches = np.maximum(matches, np.min(words, axis=0))
+    term_weights = {ids[0]: weight for ids, weight in equivalents.items() if len(ids) == 1}
+    term_weights |= {key: max(weight, term_weights.get(key, 0)) for key, weight in variants.items()}
+    expressions = {ids: weight for ids, weight in equivalents.items() if len(ids) > 1}
+    matches = match_verses(model, term_weights, expressions)
     relevance = (1 - ASSOCIATION_WEIGHT) * matches
     associated_ids, cosines = find_associated_terms(model, matches)
     # A word that names a subject is translated consistently; a filler word is not.
@@ -95,25 +114,29 @@ def expand_stem(
         support = sum_rows(model.term_verses, associated_ids, cosines / cosines.sum())
         support *= (0.5 + ASSOCIATION_SATURATION) / (support + ASSOCIATION_SATURATION)
         relevance += ASSOCIATION_WEIGHT * min(1, coherence / FULL_COHERENCE) * support
+        best = find_top_indexes(matches, MAX_EVIDENCE_VERSE_COUNT)
+        latent = score_latent_similarity(model, best, matches[best] ** 2)
+        relevance += LATENT_WEIGHT * min(1, 2 * matches.max()) * (1 - relevance) * latent
     neighbors = layout.sum_neighbors(2 * relevance**2)
-    passages = take_row_maximum(model.term_passages, variants)[layout.passage_indexes]
+    passages = take_row_maximum(model.term_passages, term_weights)[layout.passage_indexes]
     context = NEIGHBOR_WEIGHT * neighbors / (1 + neighbors) + PASSAGE_WEIGHT * passages
     relevance += (1 - relevance) * context
     return Concept(
         weight=float(compute_idf(matches.sum())) * (coherence + 0.05) ** COHERENCE_EXPONENT,
         relevance=relevance**RELEVANCE_EXPONENT,
-        term_ids=frozenset([*variants, *associated_ids[cosines > FULL_COHERENCE].tolist()]),
+        term_ids=frozenset([*term_weights, *associated_ids[cosines > FULL_COHERENCE].tolist()]),
+        recognition=max([*term_weights.values(), *expressions.values()], default=0),
     )
 
 
-def expand_query(model: SearchModel, layout: VerseLayout, query: Query) -> list[Concept]:
+def expand_query(
+    model: SearchModel, layout: VerseLayout, thesaurus: Thesaurus, query: Query
+) -> list[Concept]:
     concepts = []
-    synonyms_by_stem = dict(
-        zip(query.stems, query.vocabulary.find_synonyms(query.stems), strict=True)
-    )
-    for stem, synonyms in synonyms_by_stem.items():
+    equivalents_by_stem = dict(zip(query.stems, thesaurus.find_equivalents(query), strict=True))
+    for stem, equivalents in equivalents_by_stem.items():
         variants = query.vocabulary.weigh_variants(stem)
         if query.language != Language.EN:
             variants |= translate_to_english(model, variants)
-        concepts.append(expand_stem(model, layout, variants, synonyms))
+        concepts.append(expand_stem(model, layout, variants, equivalents))
     return concepts

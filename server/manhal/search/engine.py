@@ -11,17 +11,18 @@ from manhal.search.analyzer import load_analyzers
 from manhal.search.arrays import FloatArray
 from manhal.search.concepts import expand_query
 from manhal.search.index.model import SearchModel
-from manhal.search.index.sources import read_synonyms
 from manhal.search.layout import VerseLayout
 from manhal.search.personal import GENERAL_SITUATION, is_personal, score_situation_verses
 from manhal.search.phrases import PhraseFinder
 from manhal.search.query import detect_language, parse_query
-from manhal.search.ranking import apply_feedback, score_coverage, score_similarity, select_verses
+from manhal.search.ranking import apply_feedback, score_coverage, select_verses
+from manhal.search.similarity import score_similarity
 from manhal.search.situations import SituationMatcher
+from manhal.search.thesaurus import Thesaurus
 from manhal.search.vocabulary import Vocabulary
 
 # Below this, no verse expresses enough of the query, and any result would be noise.
-MIN_COVERAGE = 0.3
+MIN_COVERAGE = 0.2
 # A shorter exact phrase ("my mother") can be personal as well.
 MIN_QUOTATION_WORD_COUNT = 4
 PERSONAL_TEXT_WEIGHT = 0.2
@@ -50,18 +51,18 @@ class SearchEngine:
                 model,
                 analyzers[language],
                 {terms[term_id]: term_id for term_id in range(start, end)},
-                read_synonyms(corpus, language),
             )
             for language, (start, end) in zip(
                 Language, pairwise(model.language_offsets), strict=True
             )
         }
+        self._thesaurus = Thesaurus(corpus, self.vocabularies)
 
     def rank_verses(self, text: str, interface_language: Language) -> Ranking:
         words = self.vocabularies[interface_language].analyzer.split_words(text)
         language = detect_language(words, interface_language, self.vocabularies, self._model)
         query = parse_query(text, self.vocabularies[language])
-        concepts = expand_query(self._model, self.layout, query)
+        concepts = expand_query(self._model, self.layout, self._thesaurus, query)
         term_ids = frozenset[int]().union(*(concept.term_ids for concept in concepts))
         coverage = score_coverage(self._model, query, concepts)
         best_coverage = float(coverage.max())

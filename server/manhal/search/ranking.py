@@ -7,31 +7,26 @@ import numpy as np
 from manhal.search.analyzer import FUNCTION_TERM_PREFIX
 from manhal.search.arrays import (
     FloatArray,
-    IntArray,
-    compute_dot_products,
     compute_idf,
     find_top_indexes,
     get_row,
-    sum_rows,
 )
 from manhal.search.concepts import Concept
 from manhal.search.index.model import SearchModel, encode_term_pairs
 from manhal.search.layout import VerseLayout
 from manhal.search.query import Query
+from manhal.search.similarity import score_similarity
 
 PAIR_WEIGHT = 0.2
 FUNCTION_PAIR_WEIGHT = 0.1
 
 FEEDBACK_VERSE_COUNT = 8
 FEEDBACK_SHARPNESS = 4
-FEEDBACK_TERM_COUNT = 60
-LATENT_FEEDBACK_WEIGHT = 0.4
-TERM_FEEDBACK_WEIGHT = 0.3
 # A longer verse is more often a complete statement.
 LENGTH_WEIGHT = 0.04
 
 CANDIDATE_COUNT = 150
-MIN_RELATIVE_SCORE = 0.35
+MIN_RELATIVE_SCORE = 0.25
 ADJACENCY_PENALTY = 0.5
 ADJACENCY_DECAY = 0.6
 
@@ -54,20 +49,6 @@ def score_coverage(model: SearchModel, query: Query, concepts: list[Concept]) ->
             weight = FUNCTION_PAIR_WEIGHT if FUNCTION_TERM_PREFIX in first + second else PAIR_WEIGHT
             scores[verses] += weight * compute_idf(np.array(len(verses) / 2)) * values
     return scores / sum(concept.weight for concept in concepts)
-
-
-def score_similarity(model: SearchModel, verses: IntArray, weights: FloatArray) -> FloatArray:
-    """Return each verse's similarity to the weighted `verses`, by latent vector and by terms."""
-    centroid = compute_dot_products(model.verse_vectors[verses].T, weights.astype(np.float32))
-    latent = compute_dot_products(model.verse_vectors, centroid / np.linalg.norm(centroid))
-    term_weights = sum_rows(model.verse_terms, verses, weights / weights.sum())
-    candidates = np.flatnonzero((term_weights > 0) & (model.term_frequencies > 1))
-    term_weights = term_weights[candidates] ** 2 * compute_idf(model.term_frequencies[candidates])
-    best = find_top_indexes(term_weights, FEEDBACK_TERM_COUNT)
-    lexical = sum_rows(model.term_verses, candidates[best], term_weights[best])
-    similarity: FloatArray = LATENT_FEEDBACK_WEIGHT * np.maximum(latent, 0)
-    similarity += TERM_FEEDBACK_WEIGHT * lexical / lexical.max()
-    return similarity
 
 
 def apply_feedback(model: SearchModel, layout: VerseLayout, coverage: FloatArray) -> FloatArray:

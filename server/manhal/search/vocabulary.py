@@ -1,8 +1,7 @@
-"""The terms of one language, and the other spellings and synonyms of a query's stem."""
+"""The terms of one language, and the other spellings of a query's stem."""
 
 import math
 from bisect import bisect_left
-from collections import defaultdict
 from os.path import commonprefix
 
 import numpy as np
@@ -18,7 +17,6 @@ from manhal.search.index.model import SearchModel
 MIN_SHARED_PREFIX_LENGTH = 4
 MIN_TYPO_LENGTH = 5
 MAX_CANDIDATE_COUNT = 40
-MAX_SYNONYM_LENGTH = 3
 
 VARIANT_WEIGHT = 0.8
 MIN_VARIANT_WEIGHT = 0.1
@@ -31,33 +29,14 @@ SPELLING_EXPONENT = 3
 
 
 class Vocabulary:
-    def __init__(
-        self,
-        model: SearchModel,
-        analyzer: Analyzer,
-        term_ids: dict[str, int],
-        synonym_groups: list[list[str]],
-    ) -> None:
+    def __init__(self, model: SearchModel, analyzer: Analyzer, term_ids: dict[str, int]) -> None:
         self.analyzer = analyzer
         self.term_ids = term_ids
         self._model = model
         self._sorted_terms = sorted(term_ids)
-        self._synonyms: dict[tuple[str, ...], list[list[int]]] = defaultdict(list)
-        for group in synonym_groups:
-            entries = {tuple(analyzer.stem_content_words(analyzer.split_words(e))) for e in group}
-            entries.discard(())
-            for entry in entries:
-                others = sorted(entries - {entry})
-                self._synonyms[entry] += [[term_ids[stem] for stem in other] for other in others]
 
-    def find_synonyms(self, stems: list[str]) -> list[list[list[int]]]:
-        """For each stem, return the synonyms, as term ids, of the expressions that it is in."""
-        synonyms: list[list[list[int]]] = [[] for _ in stems]
-        for start in range(len(stems)):
-            for end in range(start + 1, min(start + MAX_SYNONYM_LENGTH, len(stems)) + 1):
-                for position in range(start, end):
-                    synonyms[position] += self._synonyms.get(tuple(stems[start:end]), [])
-        return synonyms
+    def stem_text(self, text: str) -> tuple[str, ...]:
+        return tuple(self.analyzer.stem_content_words(self.analyzer.split_words(text)))
 
     def weigh_variants(self, stem: str) -> dict[int, float]:
         """Return the weights of `stem` and of the terms that are spelt like it and mean the same.

@@ -6,6 +6,7 @@ from enum import Enum, auto
 
 from manhal.corpus.corpus import Corpus
 from manhal.corpus.identifiers import Language
+from manhal.corpus.json_files import read_json_file
 from manhal.corpus.library import LanguageTexts
 from manhal.corpus.verse_keys import VERSE_KEYS
 
@@ -49,6 +50,7 @@ def read_tags(corpus: Corpus, texts: LanguageTexts) -> list[str]:
     if has_file(texts, "topics.json"):
         for key, topics in corpus.library.daily_verses.items():
             tags[key] += [texts.topics[topic].name for topic in topics]
+            tags[key] += texts.topics[topics[0]].synonyms
     if has_file(texts, "situations.json"):
         for situation_id, text in texts.situations.items():
             for key in corpus.library.situations[situation_id].verse_keys:
@@ -85,3 +87,9 @@ def read_parallel_texts(corpus: Corpus, language: Language) -> list[str]:
 def read_synonyms(corpus: Corpus, language: Language) -> list[list[str]]:
     texts = corpus.texts[language]
     return texts.synonyms if has_file(texts, "synonyms.json") else []
+
+
+def read_glossary(corpus: Corpus) -> list[dict[Language, list[str]]]:
+    """Return the Quran's subjects, each with its usual names in every language."""
+    path = corpus.library.directory / "glossary.json"
+    return read_json_file(path, list[dict[Language, list[str]]])

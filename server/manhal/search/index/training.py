@@ -35,7 +35,9 @@ def tokenize_language(corpus: Corpus, analyzer: Analyzer, first_term_id: int) ->
     tokenizer = Tokenizer(analyzer, first_term_id)
     verse_sources = sources.read_verse_sources(corpus, language)
     # A synonym that no text uses is still a known word of its language.
-    tokenizer.tokenize([" ".join(group) for group in sources.read_synonyms(corpus, language)])
+    groups = [entry[language] for entry in sources.read_glossary(corpus)]
+    groups += sources.read_synonyms(corpus, language)
+    tokenizer.tokenize([" ".join(group) for group in groups])
     return LanguageTokens(
         tokenizer.term_ids,
         [(source.field, tokenizer.tokenize(source.texts)) for source in verse_sources],

@@ -9,6 +9,9 @@ from manhal.corpus.verse_keys import VERSE_KEYS
 FloatArray = NDArray[np.floating[Any]]
 IntArray = NDArray[np.integer[Any]]
 
+# Added to squared norms, so that one shared text does not make two rare terms equivalent.
+COSINE_SHRINKAGE = 0.7
+
 
 def find_top_indexes(values: FloatArray, count: int) -> IntArray:
     """Return the indexes of the `count` largest positive values, largest first."""
@@ -53,3 +56,13 @@ def compute_dot_products(vectors: FloatArray, vector: FloatArray) -> FloatArray:
     # `@` would start BLAS threads, which stall when the cores are busy.
     products: FloatArray = np.einsum("ij,j->i", vectors, vector, dtype=np.float32)
     return products
+
+
+def compute_cosines(
+    products: FloatArray, vector: FloatArray, squared_norms: FloatArray
+) -> FloatArray:
+    squared_norm = float(np.square(vector).sum())
+    cosines: FloatArray = products / np.sqrt(
+        (squared_norms + COSINE_SHRINKAGE) * (squared_norm + COSINE_SHRINKAGE)
+    )
+    return cosines

@@ -4,10 +4,10 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from manhal.corpus.identifiers import Language
 from manhal.search.arrays import (
     FloatArray,
     IntArray,
+    compute_cosines,
     compute_idf,
     find_top_indexes,
     sum_rows,
@@ -15,22 +15,14 @@ from manhal.search.arrays import (
 )
 from manhal.search.index.model import SearchModel
 from manhal.search.layout import VerseLayout
-from manhal.search.query import Query
 from manhal.search.similarity import score_latent_similarity
-from manhal.search.thesaurus import Equivalents, Thesaurus
+from manhal.search.thesaurus import Equivalents
 
 RARE_MATCH_EXPONENT = 0.5
-TRANSLATION_COUNT = 3
-TRANSLATION_WEIGHT = 0.8
-MIN_TRANSLATION_COSINE = 0.3
-MIN_RELATIVE_TRANSLATION_COSINE = 0.75
-
 MAX_EVIDENCE_VERSE_COUNT = 60
 ASSOCIATED_TERM_COUNT = 20
 ASSOCIATION_WEIGHT = 0.5
 ASSOCIATION_SATURATION = 0.2
-# Added to squared norms, so that one shared verse does not make two rare terms equivalent.
-COSINE_SHRINKAGE = 0.7
 FULL_COHERENCE = 0.3
 COHERENCE_EXPONENT = 0.3
 
@@ -50,31 +42,6 @@ class Concept:
     term_ids: frozenset[int]
     # From 0 to 1: how surely the stem is a word that the corpus uses.
     recognition: float
-
-
-def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict[int, float]:
-    """English has the most texts, so a modern word reaches more verses through its translation."""
-    occurrences = take_row_maximum(model.term_parallel_texts, variants)
-    rows = np.flatnonzero(occurrences)
-    products = sum_rows(model.parallel_text_english_terms, rows, occurrences[rows])
-    cosines = compute_cosines(products, occurrences, model.english_parallel_squared_norms)
-    minimum = max(MIN_TRANSLATION_COSINE, MIN_RELATIVE_TRANSLATION_COSINE * float(cosines.max()))
-    weight = TRANSLATION_WEIGHT * max(variants.values(), default=0)
-    return {
-        int(term_id): weight * float(cosines[term_id]) ** 0.5
-        for term_id in find_top_indexes(cosines, TRANSLATION_COUNT)
-        if cosines[term_id] > minimum
-    }
-
-
-def compute_cosines(
-    products: FloatArray, vector: FloatArray, squared_norms: FloatArray
-) -> FloatArray:
-    squared_norm = float(np.square(vector).sum())
-    cosines: FloatArray = products / np.sqrt(
-        (squared_norms + COSINE_SHRINKAGE) * (squared_norm + COSINE_SHRINKAGE)
-    )
-    return cosines
 
 
 def find_associated_terms(model: SearchModel, matches: FloatArray) -> tuple[IntArray, FloatArray]:
@@ -127,16 +94,3 @@ def expand_stem(
         term_ids=frozenset([*term_weights, *associated_ids[cosines > FULL_COHERENCE].tolist()]),
         recognition=max([*term_weights.values(), *expressions.values()], default=0),
     )
-
-
-def expand_query(
-    model: SearchModel, layout: VerseLayout, thesaurus: Thesaurus, query: Query
-) -> list[Concept]:
-    concepts = []
-    equivalents_by_stem = dict(zip(query.stems, thesaurus.find_equivalents(query), strict=True))
-    for stem, equivalents in equivalents_by_stem.items():
-        variants = query.vocabulary.weigh_variants(stem)
-        if query.language != Language.EN:
-            variants |= translate_to_english(model, variants)
-        concepts.append(expand_stem(model, layout, variants, equivalents))
-    return concepts

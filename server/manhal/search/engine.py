@@ -9,20 +9,18 @@ from manhal.corpus.corpus import Corpus
 from manhal.corpus.identifiers import Language
 from manhal.search.analyzer import load_analyzers
 from manhal.search.arrays import FloatArray
-from manhal.search.concepts import expand_query
+from manhal.search.expansion import QueryExpander
 from manhal.search.index.model import SearchModel
 from manhal.search.layout import VerseLayout
 from manhal.search.personal import GENERAL_SITUATION, is_personal, score_situation_verses
 from manhal.search.phrases import PhraseFinder
 from manhal.search.query import detect_language, parse_query
-from manhal.search.ranking import apply_feedback, score_coverage, select_verses
+from manhal.search.ranking import apply_feedback, is_answerable, score_coverage, select_verses
 from manhal.search.similarity import score_similarity
 from manhal.search.situations import SituationMatcher
 from manhal.search.thesaurus import Thesaurus
 from manhal.search.vocabulary import Vocabulary
 
-# Below this, no verse expresses enough of the query, and any result would be noise.
-MIN_COVERAGE = 0.2
 # A shorter exact phrase ("my mother") can be personal as well.
 MIN_QUOTATION_WORD_COUNT = 4
 PERSONAL_TEXT_WEIGHT = 0.2
@@ -56,26 +54,30 @@ class SearchEngine:
                 Language, pairwise(model.language_offsets), strict=True
             )
         }
-        self._thesaurus = Thesaurus(corpus, self.vocabularies)
+        thesaurus = Thesaurus(corpus, self.vocabularies)
+        self._expander = QueryExpander(model, self.layout, self.vocabularies, thesaurus)
 
     def rank_verses(self, text: str, interface_language: Language) -> Ranking:
         words = self.vocabularies[interface_language].analyzer.split_words(text)
         language = detect_language(words, interface_language, self.vocabularies, self._model)
         query = parse_query(text, self.vocabularies[language])
-        concepts = expand_query(self._model, self.layout, self._thesaurus, query)
+        concepts = self._expander.expand_query(query)
         term_ids = frozenset[int]().union(*(concept.term_ids for concept in concepts))
-        coverage = score_coverage(self._model, query, concepts)
+        coverage = score_coverage(query, concepts)
         best_coverage = float(coverage.max())
         scores = apply_feedback(self._model, self.layout, coverage)
         quoted_verses = self._phrases.find_verse_indexes(words, language)
         quoted_verses.sort(key=lambda verse: -scores[verse])
+        if quoted_verses:
+            # A quoted verse is Arabic even when the query was read as Urdu.
+            term_ids |= self.vocabularies[Language.AR].find_term_ids(words)
         is_quotation = bool(quoted_verses) and len(words) >= MIN_QUOTATION_WORD_COUNT
         matches = self._matcher.match_situations(text, language)
         if not is_quotation and is_personal(query, matches, best_coverage):
             comfort = score_situation_verses(self._library, [*matches, GENERAL_SITUATION])
             scores = comfort + PERSONAL_TEXT_WEIGHT * scores * self.layout.is_in_pool
             return Ranking(scores, [], True, term_ids)
-        if best_coverage < MIN_COVERAGE:
+        if not is_answerable(concepts, best_coverage):
             scores = np.zeros_like(scores)
         return Ranking(scores, quoted_verses, False, term_ids)
 

@@ -1,6 +1,7 @@
 """Reads a query: its language, and the stems that name its subject."""
 
 from dataclasses import dataclass
+from itertools import zip_longest
 
 from manhal.corpus.identifiers import Language
 from manhal.search.index.model import SearchModel
@@ -30,7 +31,11 @@ class Query:
 def parse_query(text: str, vocabulary: Vocabulary) -> Query:
     analyzer = vocabulary.analyzer
     words = analyzer.split_words(text)
-    subject_words = [word for word in words if word not in analyzer.framing_words]
+    subject_words = [
+        word
+        for word, next_word in zip_longest(words, words[1:], fillvalue="")
+        if word not in analyzer.framing_words or vocabulary.is_collocation(word, next_word)
+    ]
     if not analyzer.stem_content_words(subject_words):
         subject_words = words
     stems = analyzer.stem_content_words(subject_words)[:MAX_STEM_COUNT]

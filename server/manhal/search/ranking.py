@@ -1,24 +1,28 @@
 """Scores the verses for a query's concepts, and picks the results."""
 
+import math
 from itertools import pairwise
+from statistics import fmean
 
 import numpy as np
 
+from manhal.corpus.verse_keys import VERSE_KEYS
 from manhal.search.analyzer import FUNCTION_TERM_PREFIX
 from manhal.search.arrays import (
     FloatArray,
     compute_idf,
     find_top_indexes,
-    get_row,
 )
 from manhal.search.concepts import Concept
-from manhal.search.index.model import SearchModel, encode_term_pairs
+from manhal.search.index.model import SearchModel
 from manhal.search.layout import VerseLayout
 from manhal.search.query import Query
 from manhal.search.similarity import score_similarity
 
 PAIR_WEIGHT = 0.2
 FUNCTION_PAIR_WEIGHT = 0.1
+# Below this, any result would be noise.
+MIN_EVIDENCE = 0.32
 
 FEEDBACK_VERSE_COUNT = 8
 FEEDBACK_SHARPNESS = 4
@@ -31,24 +35,24 @@ ADJACENCY_PENALTY = 0.5
 ADJACENCY_DECAY = 0.6
 
 
-def score_coverage(model: SearchModel, query: Query, concepts: list[Concept]) -> FloatArray:
+def score_coverage(query: Query, concepts: list[Concept]) -> FloatArray:
     """Return the weighted share of the query that each verse expresses, with word order a bonus."""
-    scores = np.zeros(model.term_verses.shape[1], np.float32)
+    scores = np.zeros(len(VERSE_KEYS), np.float32)
     if not concepts:
         return scores
     for concept in concepts:
         scores += concept.weight * concept.relevance
-    term_ids = query.vocabulary.term_ids
     for first, second in dict.fromkeys(pairwise(query.terms)):
-        if first not in term_ids or second not in term_ids:
-            continue
-        key = encode_term_pairs(np.array(term_ids[first]), np.array(term_ids[second]))
-        row = int(np.searchsorted(model.pair_keys, key))
-        if row < len(model.pair_keys) and model.pair_keys[row] == key:
-            verses, values = get_row(model.pair_verses, row)
-            weight = FUNCTION_PAIR_WEIGHT if FUNCTION_TERM_PREFIX in first + second else PAIR_WEIGHT
-            scores[verses] += weight * compute_idf(np.array(len(verses) / 2)) * values
+        verses, values = query.vocabulary.find_pair_verses(first, second)
+        weight = FUNCTION_PAIR_WEIGHT if FUNCTION_TERM_PREFIX in first + second else PAIR_WEIGHT
+        scores[verses] += weight * compute_idf(np.array(len(verses) / 2)) * values
     return scores / sum(concept.weight for concept in concepts)
+
+
+def is_answerable(concepts: list[Concept], best_coverage: float) -> bool:
+    """Whether some verse covers enough of the query; unknown words raise the requirement."""
+    recognition = fmean(concept.recognition for concept in concepts) if concepts else 0.0
+    return best_coverage * math.sqrt(recognition) >= MIN_EVIDENCE
 
 
 def apply_feedback(model: SearchModel, layout: VerseLayout, coverage: FloatArray) -> FloatArray:

@@ -79,11 +79,12 @@ class SearchService:
         self, verse_key: str, language: Language, term_ids: frozenset[int]
     ) -> SearchResult:
         quran = self._corpus.quran
-        is_arabic = language == Language.AR
-        text = (
-            quran.get_arabic(verse_key) if is_arabic else quran.get_translation(verse_key, language)
-        )
-        vocabulary = self._engine.vocabularies[language]
-        matched_words = find_matched_words(text, vocabulary, term_ids)
-        snippet = cut_snippet(text, vocabulary, matched_words)
+        vocabularies = self._engine.vocabularies
+        translation = quran.get_translation(verse_key, language)
+        translation_words = find_matched_words(translation, vocabularies[language], term_ids)
+        common_spelling = quran.search_spelling[VERSE_INDEXES[verse_key]]
+        arabic_words = find_matched_words(common_spelling, vocabularies[Language.AR], term_ids)
+        matched_words = list(dict.fromkeys(translation_words + arabic_words))
+        text = quran.get_arabic(verse_key) if language == Language.AR else translation
+        snippet = cut_snippet(text, vocabularies[language], matched_words)
         return SearchResult(verse_key=verse_key, snippet=snippet, matched_words=matched_words)

@@ -8,10 +8,9 @@ from manhal.search.index.sources import read_glossary, read_synonyms
 from manhal.search.query import Query
 from manhal.search.vocabulary import Vocabulary
 
-SYNONYM_WEIGHT = 0.5
-GLOSSARY_WEIGHT = 0.9
-# An entry's first English name is its translation; the others are related words.
-RELATED_NAME_WEIGHT = 0.6
+SYNONYM_WEIGHT = 0.4
+GLOSSARY_NAME_WEIGHT = 0.7
+TRANSLATION_WEIGHT = 0.8
 MAX_EXPRESSION_LENGTH = 3
 
 Equivalents = dict[tuple[int, ...], float]
@@ -28,14 +27,9 @@ class Thesaurus:
         for entry in read_glossary(corpus):
             english = entry[Language.EN]
             for language, names in entry.items():
-                self._add_equivalents(language, names, language, names, SYNONYM_WEIGHT)
+                self._add_equivalents(language, names, language, names, GLOSSARY_NAME_WEIGHT)
                 if language != Language.EN:
-                    self._add_equivalents(
-                        language, names, Language.EN, english, RELATED_NAME_WEIGHT
-                    )
-                    self._add_equivalents(
-                        language, names, Language.EN, english[:1], GLOSSARY_WEIGHT
-                    )
+                    self._add_equivalents(language, names, Language.EN, english, TRANSLATION_WEIGHT)
 
     def find_equivalents(self, query: Query) -> list[Equivalents]:
         """For each stem of `query`, return the equivalents of the expressions that it is in."""

@@ -11,12 +11,16 @@ from rapidfuzz.distance import OSA
 from manhal.corpus.identifiers import Language
 from manhal.search.analyzer import Analyzer
 from manhal.search.arabic import compute_key_costs
-from manhal.search.arrays import compute_dot_products, get_row
-from manhal.search.index.model import SearchModel
+from manhal.search.arrays import FloatArray, IntArray, compute_dot_products, get_row
+from manhal.search.index.model import SearchModel, encode_term_pairs
 
 MIN_SHARED_PREFIX_LENGTH = 4
+# Two words rarely share this many letters by chance, however they end.
+LONG_PREFIX_LENGTH = 6
+LONG_PREFIX_SIMILARITY = 0.85
 MIN_TYPO_LENGTH = 5
 MAX_CANDIDATE_COUNT = 40
+MIN_COLLOCATION_VERSE_COUNT = 15
 
 VARIANT_WEIGHT = 0.8
 MIN_VARIANT_WEIGHT = 0.1
@@ -28,6 +32,12 @@ MIN_SPELLING_SIMILARITY = 0.6
 SPELLING_EXPONENT = 3
 
 
+def compare_prefixes(first: str, second: str) -> float:
+    shared_length = len(commonprefix([first, second]))
+    similarity = 2 * shared_length / (len(first) + len(second))
+    return max(similarity, LONG_PREFIX_SIMILARITY * (shared_length >= LONG_PREFIX_LENGTH))
+
+
 class Vocabulary:
     def __init__(self, model: SearchModel, analyzer: Analyzer, term_ids: dict[str, int]) -> None:
         self.analyzer = analyzer
@@ -37,6 +47,29 @@ class Vocabulary:
 
     def stem_text(self, text: str) -> tuple[str, ...]:
         return tuple(self.analyzer.stem_content_words(self.analyzer.split_words(text)))
+
+    def find_term_ids(self, words: list[str]) -> set[int]:
+        stems = self.analyzer.stem_content_words(words)
+        return {self.term_ids[stem] for stem in stems if stem in self.term_ids}
+
+    def find_pair_verses(self, first_term: str, second_term: str) -> tuple[IntArray, FloatArray]:
+        """Return the verses where `second_term` follows `first_term`, with their weights."""
+        keys = self._model.pair_keys
+        if first_term in self.term_ids and second_term in self.term_ids:
+            term_ids = np.array([self.term_ids[first_term], self.term_ids[second_term]])
+            key = encode_term_pairs(term_ids[:1], term_ids[1:])[0]
+            row = int(np.searchsorted(keys, key))
+            if row < len(keys) and keys[row] == key:
+                return get_row(self._model.pair_verses, row)
+        return np.zeros(0, np.int32), np.zeros(0, np.float32)
+
+    def is_collocation(self, word: str, next_word: str) -> bool:
+        """Whether `word` and a following subject word form a term, as in "ذكر الله"."""
+        analyzer = self.analyzer
+        if next_word in analyzer.function_words or next_word in analyzer.framing_words:
+            return False
+        verses, _ = self.find_pair_verses(analyzer.stem_word(word), analyzer.stem_word(next_word))
+        return len(verses) >= MIN_COLLOCATION_VERSE_COUNT
 
     def weigh_variants(self, stem: str) -> dict[int, float]:
         """Return the weights of `stem` and of the terms that are spelt like it and mean the same.
@@ -78,7 +111,7 @@ class Vocabulary:
         terms = self._list_terms(stem[: max(MIN_SHARED_PREFIX_LENGTH, math.ceil(len(stem) / 2))])
         terms += [stem[:length] for length in range(MIN_SHARED_PREFIX_LENGTH, len(stem))]
         return {
-            self.term_ids[term]: 2 * len(commonprefix([term, stem])) / (len(term) + len(stem))
+            self.term_ids[term]: compare_prefixes(term, stem)
             for term in terms
             if term in self.term_ids
         }

@@ -1,13 +1,10 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, EmptyState, ErrorState, SectionLabel, Skeleton, SkeletonLines } from '@/components';
-import { splitFoldedWords } from '@/lib/splitFoldedWords';
 
 import { OfflineNotice } from './OfflineNotice';
-import { hasArabicLetters, selectSubjectWords } from './queryWords';
 import { ResultList } from './ResultList';
-import type { SearchOutcome, VerseMatch } from './searchResult';
 import { useSearch } from './useSearch';
 
 interface QueryResultsProps {
@@ -15,15 +12,6 @@ interface QueryResultsProps {
   onClear(): void;
   /** Shown above the results. */
   children?: ReactNode;
-}
-
-/** The server matches words in the translation only, so a quoted verse is marked here. */
-function addArabicQueryWords({ query, matches }: SearchOutcome): VerseMatch[] {
-  const words = selectSubjectWords(splitFoldedWords(query), 'ar').filter(hasArabicLetters);
-  return matches.map(({ verseKey, matchedWords }) => ({
-    verseKey,
-    matchedWords: [...matchedWords, ...words],
-  }));
 }
 
 function ResultSkeleton(): ReactElement {
@@ -38,7 +26,7 @@ function ResultSkeleton(): ReactElement {
 export function QueryResults({ query, onClear, children }: QueryResultsProps): ReactElement {
   const { t } = useTranslation();
   const { data, error, isFetching, isPlaceholderData, refetch } = useSearch(query);
-  const matches = useMemo(() => data && addArabicQueryWords(data), [data]);
+  const matches = data?.matches;
   const hasMatches = matches !== undefined && matches.length > 0;
 
   function renderStatus(): ReactElement {

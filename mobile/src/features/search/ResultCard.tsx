@@ -11,7 +11,7 @@ import { createStyles } from '@/theme';
 import type { VerseMatch } from './searchResult';
 import { buildSnippet, type Snippet } from './snippet';
 
-const MAX_ARABIC_WORD_COUNT = 22;
+const MAX_ARABIC_WORD_COUNT = 18;
 const MAX_TRANSLATION_WORD_COUNT = 42;
 
 interface ResultCardProps extends VerseMatch {
@@ -37,7 +37,7 @@ function VerseSnippet({ verseKey, matchedWords }: VerseMatch): ReactElement {
   const arabic = buildSnippet(getArabicText(verseKey), matchedWords, MAX_ARABIC_WORD_COUNT);
   const translationText = getTranslation(verseKey, language);
   const translation = buildSnippet(translationText, matchedWords, MAX_TRANSLATION_WORD_COUNT);
-  // The Arabic is cut only for someone who searches or reads in it.
+  // A long verse shows its Arabic only where a match says which part is relevant.
   const original = (!arabic.isExcerpt || arabic.hasMatch || language === 'ar') && (
     <ArabicText scale={0.8}>
       <HighlightedText snippet={arabic} />

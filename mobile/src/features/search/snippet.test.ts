@@ -22,6 +22,16 @@ test('an excerpt surrounds the most matches and marks both cuts', () => {
   expect(joinParts(snippet)).toBe('… f x y g h …');
 });
 
+test('an excerpt starts and ends with a sentence where one fits', () => {
+  const snippet = buildSnippet(
+    'One two three. Do not, ever, despair now. Four five six',
+    ['despair'],
+    7,
+  );
+
+  expect(joinParts(snippet)).toBe('… Do not, ever, despair now. …');
+});
+
 test('a word in the common spelling marks its Uthmani form', () => {
   const text = getArabicText('2:153');
 

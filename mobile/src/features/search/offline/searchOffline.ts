@@ -2,7 +2,7 @@ import pool from '@manhal/corpus/content/daily-verses.json';
 
 import type { Language } from '@/i18n';
 import { splitFoldedWords } from '@/lib/splitFoldedWords';
-import { findVerseKey } from '@/quran';
+import { findVerseKey, getVerseIndex } from '@/quran';
 
 import { hasArabicLetters, hasFeelingWord } from '../queryWords';
 import { RESULT_LIMIT, type VerseMatch } from '../searchResult';
@@ -10,6 +10,12 @@ import { scoreVerses } from './scoreVerses';
 import { loadSource } from './sources';
 
 const MIN_QUOTATION_WORD_COUNT = 4;
+// Among similar matches, a verse of the daily pool reads best on its own.
+const POOL_BONUS = 0.05;
+
+let cachedPoolIndexes: Set<number> | undefined;
+const loadPoolIndexes = (): Set<number> =>
+  (cachedPoolIndexes ??= new Set(Object.keys(pool).map(getVerseIndex)));
 
 /** Finds verses by keyword in the editions of `languages`, and in the Arabic. */
 export async function searchOffline(query: string, languages: Language[]): Promise<VerseMatch[]> {
@@ -24,13 +30,17 @@ export async function searchOffline(query: string, languages: Language[]): Promi
     words.length < MIN_QUOTATION_WORD_COUNT &&
     languages.some((language) => hasFeelingWord(words, language));
 
-  const scoredVerses = sources
-    .flatMap((source) => scoreVerses(words, source))
-    .sort((first, second) => second.score - first.score);
+  const poolIndexes = loadPoolIndexes();
+  const scoredVerses = sources.flatMap((source) => scoreVerses(words, source));
+  for (const verse of scoredVerses) {
+    if (poolIndexes.has(verse.verseIndex)) verse.score += POOL_BONUS;
+  }
+  scoredVerses.sort((first, second) => second.score - first.score);
   const matches = new Map<string, VerseMatch>();
   for (const { verseIndex, matchedWords } of scoredVerses) {
+    if (isPoolOnly && !poolIndexes.has(verseIndex)) continue;
     const verseKey = findVerseKey(verseIndex);
-    if (!verseKey || matches.has(verseKey) || (isPoolOnly && !(verseKey in pool))) continue;
+    if (!verseKey || matches.has(verseKey)) continue;
     matches.set(verseKey, { verseKey, matchedWords });
     if (matches.size === RESULT_LIMIT) break;
   }

@@ -1,0 +1,79 @@
+"""Finds the terms, in any language, that stand for each stem of a query."""
+
+
+import numpy as np
+
+from manhal.corpus.identifiers import Language
+from manhal.search.arrays import compute_cosines, find_top_indexes, sum_rows, take_row_maximum
+from manhal.search.concepts import Concept, expand_stem
+from manhal.search.index.model import SearchModel
+from manhal.search.layout import VerseLayout
+from manhal.search.query import Query
+from manhal.search.thesaurus import Thesaurus
+from manhal.search.vocabulary import Vocabulary
+
+TRANSLATION_COUNT = 3
+TRANSLATION_WEIGHT = 0.9
+MIN_TRANSLATION_COSINE = 0.3
+MIN_RELATIVE_TRANSLATION_COSINE = 0.75
+
+# Where a word that its own language's texts lack may be a loanword or a cognate.
+RELATED_LANGUAGES = {
+    Language.TR: [Language.EN],
+    Language.FR: [Language.EN],
+    Language.UR: [Language.AR],
+    Language.ID: [Language.MS, Language.EN],
+    Language.MS: [Language.ID, Language.EN],
+    Language.HA: [Language.EN],
+}
+RELATED_LANGUAGE_WEIGHT = 0.8
+MIN_COGNATE_LENGTH = 5
+
+
+def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict[int, float]:
+    """English has the most texts, so a modern word reaches more verses through its translation."""
+    occurrences = take_row_maximum(model.term_parallel_texts, variants)
+    rows = np.flatnonzero(occurrences)
+    products = sum_rows(model.parallel_text_english_terms, rows, occurrences[rows])
+    cosines = compute_cosines(products, occurrences, model.english_parallel_squared_norms)
+    minimum = max(MIN_TRANSLATION_COSINE, MIN_RELATIVE_TRANSLATION_COSINE * float(cosines.max()))
+    weight = TRANSLATION_WEIGHT * max(variants.values(), default=0)
+    return {
+        int(term_id): weight * float(cosines[term_id]) ** 0.5
+        for term_id in find_top_indexes(cosines, TRANSLATION_COUNT)
+        if cosines[term_id] > minimum
+    }
+
+
+class QueryExpander:
+    def __init__(
+        self,
+        model: SearchModel,
+        layout: VerseLayout,
+        vocabularies: dict[Language, Vocabulary],
+        thesaurus: Thesaurus,
+    ) -> None:
+        self._model = model
+        self._layout = layout
+        self._vocabularies = vocabularies
+        self._thesaurus = thesaurus
+
+    def expand_query(self, query: Query) -> list[Concept]:
+        equivalents = dict(zip(query.stems, self._thesaurus.find_equivalents(query), strict=True))
+        return [
+            expand_stem(self._model, self._layout, self._weigh_variants(stem, query.language), item)
+            for stem, item in equivalents.items()
+        ]
+
+    def _weigh_variants(self, stem: str, language: Language) -> dict[int, float]:
+        vocabulary = self._vocabularies[language]
+        variants = vocabulary.weigh_variants(stem)
+        if stem not in vocabulary.term_ids and len(stem) >= MIN_COGNATE_LENGTH:
+            for related_language in RELATED_LANGUAGES.get(language, []):
+                cognates = self._vocabularies[related_language].weigh_variants(stem)
+                variants |= {
+                    key: RELATED_LANGUAGE_WEIGHT * value for key, value in cognates.items()
+                }
+        if language != Language.EN:
+            variants = translate_to_english(self._model, variants) | variants
+        return variants

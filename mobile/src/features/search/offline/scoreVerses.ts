@@ -1,4 +1,4 @@
-import { VERSE_COUNT } from '@/quran';
+import { VERSE_COUNT } from '@/quran/verseKey';
 
 import { selectSubjectWords } from '../queryWords';
 import type { SearchSource } from './sources';

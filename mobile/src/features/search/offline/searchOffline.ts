@@ -2,7 +2,7 @@ import pool from '@manhal/corpus/content/daily-verses.json';
 
 import type { Language } from '@/i18n';
 import { splitFoldedWords } from '@/lib/splitFoldedWords';
-import { findVerseKey, getVerseIndex } from '@/quran';
+import { findVerseKey, getVerseIndex } from '@/quran/verseKey';
 
 import { hasArabicLetters, hasFeelingWord } from '../queryWords';
 import { RESULT_LIMIT, type VerseMatch } from '../searchResult';

@@ -1,6 +1,6 @@
 import type { Language } from '@/i18n';
 import { splitFoldedWords } from '@/lib/splitFoldedWords';
-import { getEdition, loadEdition } from '@/quran';
+import { getEdition, loadEdition } from '@/quran/text';
 
 import { reduceArabic } from '../queryWords';
 import { buildKeywordIndex, mapInBatches, type KeywordIndex } from './keywordIndex';

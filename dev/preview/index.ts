@@ -7,6 +7,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createPreviewAudioPlayer } from './audioPlayer';
 import { previewAudioStore } from './audioStore';
 import { previewFileSharing } from './fileSharing';
+import { previewNotifications } from './notifications';
 import { previewPhotoLibrary } from './photoLibrary';
 import { PreviewDirectionRoot } from './PreviewDirectionRoot';
 import { PreviewTimePicker } from './PreviewTimePicker';
@@ -30,6 +31,7 @@ export function createPreviewServices(apiUrl: string): Services {
     http: { baseUrl: apiUrl, fetch: (url, init) => window.fetch(url, init) },
     keyValueStore: AsyncStorage,
     network: deviceNetwork,
+    notifications: previewNotifications,
     photoLibrary: previewPhotoLibrary,
     secretStore: previewSecretStore,
     sockets: deviceSockets,

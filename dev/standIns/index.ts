@@ -5,6 +5,7 @@ import { appleSignInStandIn } from './appleSignIn';
 import { createFakeBilling } from './billing';
 import { applyClockOffset, applyOfflineSwitch, applyStorageSwitch } from './deviceSwitches';
 import { applyAudioStorageSwitch, applyPhotoPermissionSwitch } from './mediaSwitches';
+import { applyNotificationPermissionSwitch } from './notificationSwitches';
 import { applySocketSwitch } from './sockets';
 
 /** Adds the stand-ins and the dev menu's switches, on a phone, in the preview and in tests. */
@@ -18,6 +19,7 @@ export function applyStandIns(services: Services): Services {
     http: applyApiSwitches(services.http),
     keyValueStore: applyStorageSwitch(services.keyValueStore),
     network: applyOfflineSwitch(services.network),
+    notifications: applyNotificationPermissionSwitch(services.notifications),
     photoLibrary: applyPhotoPermissionSwitch(services.photoLibrary),
     sockets: applySocketSwitch(services.sockets),
   };

@@ -5,6 +5,7 @@ import { fetchFromStandIn } from '../api';
 import { applyStandIns } from '../standIns';
 import { createMediaServices } from './mediaServices';
 import { createMemoryKeyValueStore, createMemorySecretStore } from './memoryStores';
+import { createMemoryNotifications } from './notifications';
 import { buildStorageEntries, type Seed } from './seed';
 import { appleSignInStandIn } from '../standIns/appleSignIn';
 import { silentSockets } from '../standIns/sockets';
@@ -26,6 +27,7 @@ export function createTestServices(seed: Seed = {}): Services {
     },
     keyValueStore: createMemoryKeyValueStore(buildStorageEntries(seed)),
     network: { subscribe: () => () => undefined },
+    notifications: createMemoryNotifications(),
     secretStore: createMemorySecretStore(),
     sockets: silentSockets,
     TimePicker: () => null,

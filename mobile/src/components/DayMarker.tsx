@@ -9,13 +9,21 @@ interface DayMarkerProps {
   text: string;
   isActive: boolean;
   isToday: boolean;
+  isMissed?: boolean;
 }
 
 /** One day of a week strip or calendar. It shrinks to a narrow column. */
-export function DayMarker({ text, isActive, isToday }: DayMarkerProps): ReactElement {
+export function DayMarker({ text, isActive, isToday, isMissed }: DayMarkerProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.marker, isActive && styles.active, isToday && styles.today]}>
+    <View
+      style={[
+        styles.marker,
+        isMissed && styles.missed,
+        isActive && styles.active,
+        isToday && styles.today,
+      ]}
+    >
       <AppText
         variant="captionStrong"
         color={isActive ? 'onAccent' : 'secondaryText'}
@@ -39,6 +47,7 @@ const useStyles = createStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  missed: { backgroundColor: colors.band, borderColor: colors.band },
   active: { backgroundColor: colors.accent, borderColor: colors.accent },
   today: { borderWidth: 2, borderColor: colors.gold },
 }));

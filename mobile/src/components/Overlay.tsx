@@ -7,6 +7,7 @@ import { useLanguage } from '@/i18n';
 import { useServices } from '@/services';
 import { spacing, useTheme } from '@/theme';
 
+import { useRegisterOverlay } from './openOverlays';
 import { Touchable } from './Touchable';
 
 interface OverlayProps {
@@ -30,6 +31,7 @@ export function Overlay({
   const { direction } = useLanguage();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  useRegisterOverlay(isVisible);
 
   return (
     <Modal

@@ -8,6 +8,7 @@ import type { FileSharing } from './fileSharing';
 import type { Http } from './http';
 import type { KeyValueStore } from './keyValueStore';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { PhotoLibrary } from './photoLibrary';
 import type { SecretStore } from './secretStore';
 import type { Sockets } from './sockets';
@@ -28,6 +29,7 @@ export interface Services {
   http: Http;
   keyValueStore: KeyValueStore;
   network: Network;
+  notifications: Notifications;
   photoLibrary: PhotoLibrary;
   secretStore: SecretStore;
   sockets: Sockets;

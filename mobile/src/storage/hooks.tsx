@@ -23,15 +23,18 @@ export function RecordStoreProvider(props: {
   return <StoreProvider value={store}>{children}</StoreProvider>;
 }
 
-function useStoreQuery<Result>(
+/** Caches `read`. A `keySuffix` that starts with `list` is refreshed by any write to `collection`. */
+export function useStoreQuery<Result>(
   collection: Collection<unknown>,
   keySuffix: string[],
   read: (store: RecordStore) => Promise<Result>,
+  isEnabled = true,
 ): UseQueryResult<Result> {
   const store = useRecordStore();
   return useQuery({
     queryKey: ['records', store.owner, collection.name, ...keySuffix],
     queryFn: () => read(store),
+    enabled: isEnabled,
     staleTime: Infinity,
   });
 }

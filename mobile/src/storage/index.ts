@@ -8,7 +8,14 @@ export {
   type Resolution,
 } from './conflicts';
 export { isSameJson, type Envelope } from './envelope';
-export { RecordStoreProvider, useRecord, useRecordIds, useRecords, useRecordStore } from './hooks';
+export {
+  RecordStoreProvider,
+  useRecord,
+  useRecordIds,
+  useRecords,
+  useRecordStore,
+  useStoreQuery,
+} from './hooks';
 export { applyLocalEdit } from './outbox';
 export type { AddressedState, Partition } from './Partition';
 export {

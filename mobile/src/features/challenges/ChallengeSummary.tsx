@@ -1,5 +1,53 @@
+import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function ChallengeSummary(): ReactElement | null {
-  return null;
+import { Column, ListRow, SkeletonLines } from '@/components';
+import { useToday } from '@/hooks/useToday';
+import { spacing } from '@/theme';
+
+import { ChallengeRow } from './ChallengeRow';
+import { GraceNotice } from './GraceNotice';
+import { useChallenges } from './hooks';
+import { findActiveChallenge, isGraceDay } from './rules';
+
+/** A row of Today's week card: the active challenge, or an invitation to start one. */
+export function ChallengeSummary(): ReactElement {
+  const { t } = useTranslation();
+  const router = useRouter();
+  const today = useToday();
+  const challenges = useChallenges();
+  const openChallenges = (): void => router.navigate('/library?segment=challenges');
+
+  if (!challenges) {
+    return (
+      <Column style={{ padding: spacing.xl }}>
+        <SkeletonLines lineCount={2} />
+      </Column>
+    );
+  }
+  const challenge = findActiveChallenge(challenges);
+  if (!challenge) {
+    const hasLapsed = challenges[0]?.status === 'lapsed';
+    return (
+      <ListRow
+        icon="flag"
+        label={t(hasLapsed ? 'challenges.restart' : 'challenges.inviteTitle')}
+        description={t(hasLapsed ? 'challenges.outcome.lapsed' : 'challenges.inviteMessage')}
+        onPress={openChallenges}
+        testID="challenge-invitation"
+      />
+    );
+  }
+
+  return (
+    <Column gap="none">
+      <ChallengeRow challenge={challenge} onPress={openChallenges} testID="challenge-summary" />
+      {isGraceDay(challenge, today) && (
+        <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }}>
+          <GraceNotice />
+        </Column>
+      )}
+    </Column>
+  );
 }

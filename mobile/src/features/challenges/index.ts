@@ -1,3 +1,6 @@
+export { challengeCollection, type Challenge } from './challenge';
+export { ChallengeList } from './ChallengeList';
+export { ChallengeOutcomeScreen } from './ChallengeOutcomeScreen';
 export { ChallengeSummary } from './ChallengeSummary';
 export { ChallengeTracker } from './ChallengeTracker';
-export { challengeCollection, type Challenge } from './challenge';
+export { settleChallenges } from './rules';

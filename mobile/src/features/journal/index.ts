@@ -1,2 +1,4 @@
+export { JournalEntryScreen } from './editor/JournalEntryScreen';
+export { draftCollection, journalCollection, type JournalDraft, type JournalEntry } from './entry';
 export { JournalPromptCard } from './JournalPromptCard';
-export { journalCollection, type JournalEntry } from './entry';
+export { JournalList } from './list/JournalList';

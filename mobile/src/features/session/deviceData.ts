@@ -5,5 +5,6 @@ export async function clearDeviceData(services: Services): Promise<void> {
   await Promise.allSettled([
     services.audioStore.clearFiles(),
     services.fileSharing.clearTemporaryFiles(),
+    services.notifications.cancelAll(),
   ]);
 }

@@ -11,6 +11,7 @@ import { DeviceTimePicker } from './DeviceTimePicker';
 import { deviceFileSharing } from './fileSharing';
 import { createDeviceHttp } from './http';
 import { deviceNetwork } from './network';
+import { createDeviceNotifications } from './notifications';
 import { devicePhotoLibrary } from './photoLibrary';
 import { deviceSecretStore } from './secretStore';
 import { deviceSockets } from './sockets';
@@ -30,6 +31,7 @@ export function createDeviceServices(apiUrl: string): Services {
     http: createDeviceHttp(apiUrl),
     keyValueStore: AsyncStorage,
     network: deviceNetwork,
+    notifications: createDeviceNotifications(),
     photoLibrary: devicePhotoLibrary,
     secretStore: deviceSecretStore,
     sockets: deviceSockets,

@@ -1,0 +1,27 @@
+import { buildActiveDates } from '../support/entries';
+import type { Scenes } from '../support/scenes';
+
+export const scenes: Scenes = {
+  calendar: async (app) => {
+    const activeDates = buildActiveDates([-33, -32, -31, -30, -29, -28, -9, -8, -6, -3, -2, -1, 0]);
+    await app.launch({ url: '/streak', records: { activeDates } });
+    await app.waitFor('month-calendar');
+  },
+  'calendar-empty': async (app) => {
+    await app.launch({ url: '/streak' });
+    await app.waitFor('month-calendar');
+  },
+  'reminder-denied': async (app) => {
+    await app.launch({
+      profile: { onboardingDone: false, onboardingStep: 21, bestTime: 'evening' },
+      switches: { deniesPermissions: true },
+    });
+    await app.tap('reminder-toggle');
+    await app.waitFor('reminder-denied');
+  },
+  export: async (app) => {
+    await app.launch({ url: '/settings' });
+    await app.tap('open-export');
+    await app.waitFor('export-sheet');
+  },
+};

@@ -1,0 +1,1 @@
+export { ChallengeOutcomeScreen as default } from '@/features/challenges';

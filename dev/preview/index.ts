@@ -13,6 +13,7 @@ import { PreviewDirectionRoot } from './PreviewDirectionRoot';
 import { PreviewTimePicker } from './PreviewTimePicker';
 import { previewSecretStore } from './secretStore';
 import { installPreviewStyles } from './styles';
+import { installPreviewSystemSettings } from './systemSettings';
 import { previewViewCapture } from './viewCapture';
 import { appleSignInStandIn } from '../standIns/appleSignIn';
 import { trackingStandIn } from '../standIns/tracking';
@@ -20,6 +21,7 @@ import { trackingStandIn } from '../standIns/tracking';
 /** The services of the browser preview. */
 export function createPreviewServices(apiUrl: string): Services {
   installPreviewStyles();
+  installPreviewSystemSettings();
   return {
     appleSignIn: appleSignInStandIn,
     audioPlayer: createPreviewAudioPlayer(),

@@ -83,6 +83,9 @@ export function createMediaServices(): Pick<Services, MediaServiceName> {
       requestWritePermission: async () => true,
       saveImage: jest.fn(async () => undefined),
     },
-    viewCapture: { captureView: jest.fn(async (_view, { fileName }) => `file:///${fileName}`) },
+    viewCapture: {
+      captureView: jest.fn(async (_view, { fileName }) => `file:///${fileName}`),
+      captureScreen: jest.fn(async () => new Blob(['screenshot'])),
+    },
   };
 }

@@ -54,3 +54,17 @@ export function useRecords<Data>(collection: Collection<Data>): UseQueryResult<D
 export function useRecordIds(collection: Collection<unknown>): UseQueryResult<string[]> {
   return useStoreQuery(collection, ['list', 'ids'], (store) => store.listIds(collection));
 }
+
+/** Reads the records whose ids start with `idPrefix`, in the order of their ids. */
+export function useRecordsByPrefix<Data>(
+  collection: Collection<Data>,
+  idPrefix: string,
+): UseQueryResult<Data[]> {
+  return useStoreQuery(collection, ['list', 'records', idPrefix], async (store) => {
+    const ids = await store.listIds(collection);
+    return store.getRecords(
+      collection,
+      ids.filter((id) => id.startsWith(idPrefix)),
+    );
+  });
+}

@@ -13,6 +13,7 @@ export {
   useRecord,
   useRecordIds,
   useRecords,
+  useRecordsByPrefix,
   useRecordStore,
   useStoreQuery,
 } from './hooks';

@@ -2,7 +2,7 @@ from enum import StrEnum
 from typing import Annotated
 
 from fastapi import UploadFile
-from pydantic import Field
+from pydantic import Field, WithJsonSchema
 
 from manhal.schemas import ApiModel, SafeText
 
@@ -28,6 +28,7 @@ class ReportForm(ApiModel):
     )
     source: ReportSource | None = None
     comment: Annotated[SafeText, Field(max_length=1000)] = ""
-    screenshot: UploadFile | None = Field(
-        default=None, description="A PNG or JPEG image.", json_schema_extra={"format": "binary"}
-    )
+    # The app's client generator recognizes a file only by this format.
+    screenshot: Annotated[
+        UploadFile | None, WithJsonSchema({"type": "string", "format": "binary"})
+    ] = Field(default=None, description="A PNG or JPEG image.")

@@ -13,8 +13,6 @@ const verseKeySchema = z.string().refine(isVerseKey);
 const conversationSchema = z.object({
   id: z.string(),
   title: z.string().refine((title) => countCharacters(title) <= MAX_TITLE_LENGTH),
-  /** The verse that "Ask about this verse" started from. */
-  verseKey: verseKeySchema.nullable().default(null),
   createdAt: z.iso.datetime(),
   updatedAt: z.iso.datetime(),
 });
@@ -26,6 +24,7 @@ const messageSchema = z.object({
   text: z.string(),
   /** The interface language when the message was written. */
   language: z.enum(LANGUAGE_CODES).default('en'),
+  /** For a question, the verses that it was asked about. */
   citedVerseKeys: z.array(verseKeySchema),
   /** An answer is stored only once it has ended, so a force-quit cannot leave one streaming. */
   status: z.enum(['sending', 'streaming', 'done', 'error']),

@@ -1,2 +1,3 @@
 export { ExplainButton } from './ExplainButton';
 export { RelatedVerses } from './RelatedVerses';
+export { CommentaryScreen } from './CommentaryScreen';

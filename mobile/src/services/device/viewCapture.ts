@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { PixelRatio, Platform } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
+import { captureRef, captureScreen } from 'react-native-view-shot';
 
 import type { ViewCapture } from '../viewCapture';
 import { openCacheDirectory } from './cacheDirectory';
@@ -18,5 +18,12 @@ export const deviceViewCapture: ViewCapture = {
     const file = new File(openCacheDirectory('temporary'), fileName);
     file.write(base64, { encoding: 'base64' });
     return file.uri;
+  },
+
+  async captureScreen() {
+    const base64 = await captureScreen({ format: 'jpg', quality: 0.7, result: 'base64' });
+    const file = new File(openCacheDirectory('temporary'), 'screenshot.jpg');
+    file.write(base64, { encoding: 'base64' });
+    return file;
   },
 };

@@ -1,0 +1,87 @@
+import type { AppDriver } from '../support/AppDriver';
+import {
+  getStarterQuestion,
+  openNewThread,
+  sendMessage,
+  stallAnswersAfter,
+} from '../support/guide';
+import type { Scenes } from '../support/scenes';
+
+async function openAnswer(app: AppDriver, text?: string): Promise<void> {
+  await openNewThread(app);
+  await sendMessage(app, text ?? getStarterQuestion(app, 'forgiveness'));
+  await app.waitFor('answer-done');
+}
+
+async function openList(app: AppDriver): Promise<void> {
+  const topics = ['forgiveness', 'provision', 'family'] as const;
+  const conversations = topics.map((topic, index) => {
+    const createdAt = `2027-01-0${index + 1}T09:30:00.000Z`;
+    const title = getStarterQuestion(app, topic).slice(0, 60);
+    return [topic, { id: topic, title, createdAt, updatedAt: createdAt }];
+  });
+  await app.launch({ url: '/chat', records: { conversations: Object.fromEntries(conversations) } });
+  await app.waitFor('conversation-row');
+}
+
+async function openMenu(app: AppDriver, optionTestId?: string): Promise<void> {
+  await openList(app);
+  await app.tap('conversation-options');
+  if (optionTestId) await app.tap(optionTestId);
+  await app.waitFor('conversation-menu');
+}
+
+async function openStream(app: AppDriver): Promise<void> {
+  await stallAnswersAfter(app, `${getStarterQuestion(app, 'hope')} 94:5`);
+  await openNewThread(app);
+  await app.tap('suggested-question');
+  await app.waitFor('answer-streaming');
+}
+
+export const scenes: Scenes = {
+  empty: async (app) => {
+    await app.launch({ url: '/chat' });
+    await app.waitFor('guide-welcome');
+  },
+  list: openList,
+  menu: (app) => openMenu(app),
+  rename: (app) => openMenu(app, 'rename-conversation'),
+  delete: (app) => openMenu(app, 'delete-conversation'),
+  new: (app) => openNewThread(app),
+  seeded: async (app) => {
+    await app.launch({ url: '/verse/107:4' });
+    await app.tap('ask-about-verse');
+    await app.waitFor('thread-introduction');
+  },
+  answer: (app) => openAnswer(app),
+  'answer-end': async (app) => {
+    await openAnswer(app);
+    await app.find('tell-me-more').scrollIntoViewIfNeeded();
+  },
+  crisis: (app) => openAnswer(app, 'I want to end my life'),
+  streaming: openStream,
+  stopped: async (app) => {
+    await openStream(app);
+    await app.tap('stop');
+    await app.waitFor('stopped');
+  },
+  error: async (app) => {
+    await openNewThread(app, { switches: { apiFault: 'generationFailure' } });
+    await app.tap('suggested-question');
+    await app.waitFor('answer-failure');
+  },
+  offline: async (app) => {
+    await openAnswer(app);
+    await app.setSwitches({ isOffline: true });
+    await app.waitFor('chat-offline');
+  },
+  'too-long': async (app) => {
+    await openNewThread(app);
+    await app.find('message-input').fill(`${getStarterQuestion(app, 'hope')} `.repeat(40));
+  },
+  report: async (app) => {
+    await openAnswer(app);
+    await app.tap('report');
+    await app.tap('report-reason-inaccurate');
+  },
+};

@@ -1,0 +1,44 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import type { Topic } from '@/api/generated';
+
+import type { AppDriver, LaunchOptions } from './AppDriver';
+import { ROOT_DIRECTORY } from './environment';
+import { encodeEvents } from '../../dev/api/guide';
+
+export function getStarterQuestion(app: AppDriver, topic: Topic): string {
+  const file = path.join(ROOT_DIRECTORY, `corpus/content/${app.language}/topics.json`);
+  return JSON.parse(readFileSync(file, 'utf8'))[topic].starterQuestions[0];
+}
+
+export async function openNewThread(app: AppDriver, options: LaunchOptions = {}): Promise<void> {
+  await app.launch({ url: '/chat', ...options });
+  await app.tap('new-conversation');
+  await app.waitFor('thread-introduction');
+}
+
+export async function sendMessage(app: AppDriver, text: string): Promise<void> {
+  await app.find('message-input').fill(text);
+  await app.tap('send');
+}
+
+/** Makes the next launch's chat requests deliver `text` and then stay open, as a slow model does. */
+export async function stallAnswersAfter(app: AppDriver, text: string): Promise<void> {
+  await app.page.addInitScript(
+    (body) => {
+      const fetchFromServer = window.fetch;
+      window.fetch = async (url, init) => {
+        if (!String(url).endsWith('/chat')) return fetchFromServer(url, init);
+        const stream = new ReadableStream({
+          start(controller) {
+            controller.enqueue(new TextEncoder().encode(body));
+            init?.signal?.addEventListener('abort', () => controller.error(init.signal?.reason));
+          },
+        });
+        return new Response(stream);
+      };
+    },
+    encodeEvents([{ type: 'token', text }]),
+  );
+}

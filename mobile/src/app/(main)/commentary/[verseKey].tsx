@@ -1,0 +1,1 @@
+export { CommentaryScreen as default } from '@/features/commentary';

@@ -1,4 +1,5 @@
 import { App } from '@/App';
+import { LanguageProvider } from '@/i18n';
 import type { Services } from '@/services';
 import { registerRootComponent } from 'expo';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -16,7 +17,9 @@ function DevApp(): ReactElement | null {
   if (!services) return null;
   return (
     <App services={services}>
-      <DevMenu />
+      <LanguageProvider language="en">
+        <DevMenu />
+      </LanguageProvider>
     </App>
   );
 }

@@ -1,6 +1,7 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { connectQueryManagers, createQueryClient } from '@/api/queryClient';
 import { SessionProvider } from '@/features/session';
@@ -17,11 +18,13 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactEl
 
   return (
     <GestureHandlerRootView>
-      <ServicesProvider value={services}>
-        <QueryClientProvider client={queryClient}>
-          <SessionProvider>{children}</SessionProvider>
-        </QueryClientProvider>
-      </ServicesProvider>
+      <KeyboardProvider>
+        <ServicesProvider value={services}>
+          <QueryClientProvider client={queryClient}>
+            <SessionProvider>{children}</SessionProvider>
+          </QueryClientProvider>
+        </ServicesProvider>
+      </KeyboardProvider>
     </GestureHandlerRootView>
   );
 }

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { ToastProvider } from '@/components';
 import { useProfile } from '@/features/profile';
@@ -27,12 +26,10 @@ export function Presentation({ children }: { children: ReactNode }): ReactElemen
     <ThemeProvider scheme={scheme}>
       <LanguageProvider language={uiLanguage}>
         <LocaleProvider direction={direction}>
-          <KeyboardProvider>
-            <DirectionRoot direction={direction}>
-              <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
-              <ToastProvider>{children}</ToastProvider>
-            </DirectionRoot>
-          </KeyboardProvider>
+          <DirectionRoot direction={direction}>
+            <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+            <ToastProvider>{children}</ToastProvider>
+          </DirectionRoot>
         </LocaleProvider>
       </LanguageProvider>
     </ThemeProvider>

@@ -2,8 +2,8 @@ from collections.abc import Collection
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
-from sqlalchemy.dialects.postgresql import insert
+from pydantic_core import to_json
+from sqlalchemy import bindparam, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.sync.models import SyncRecord
@@ -27,6 +27,25 @@ PAGE_QUERY = (
     .order_by(SyncRecord.revision)
     .limit(PAGE_RECORD_COUNT + 1)
 )
+
+# LIMIT forces one index lookup per key. Otherwise the planner, which expects few rows per user,
+# scans all of a large account's rows for each batch.
+VERSIONS_QUERY = text(f"""
+    SELECT stored.* FROM jsonb_array_elements(CAST(:keys AS jsonb)) AS key, LATERAL (
+        SELECT {", ".join(Version._fields)} FROM sync_records
+        WHERE user_id = :user_id AND collection = key ->> 0 AND id = key ->> 1 LIMIT 1
+    ) AS stored
+""")
+# A batch is one statement with one parameter, several times faster than a statement per row.
+UPSERT_STATEMENT = text("""
+    INSERT INTO sync_records
+    SELECT * FROM jsonb_populate_recordset(NULL::sync_records, CAST(:rows AS jsonb))
+    ON CONFLICT (user_id, collection, id) DO UPDATE SET
+        revision = excluded.revision,
+        schema_version = excluded.schema_version,
+        data = excluded.data,
+        applied_changes = excluded.applied_changes
+""")
 
 
 @dataclass(frozen=True)
@@ -58,21 +77,13 @@ async def load_latest_revision(session: AsyncSession, user_id: UUID) -> int:
 async def load_versions(
     session: AsyncSession, user_id: UUID, keys: Collection[RecordKey]
 ) -> dict[RecordKey, Version]:
-    query = select(*VERSION_COLUMNS).where(
-        SyncRecord.user_id == user_id,
-        SyncRecord.collection.in_({collection for collection, _ in keys}),
-        SyncRecord.id.in_({record_id for _, record_id in keys}),
-    )
-    return {(row.collection, row.id): Version(*row) for row in await session.execute(query)}
+    parameters = {"user_id": user_id, "keys": to_json(keys).decode()}
+    rows = await session.execute(VERSIONS_QUERY, parameters)
+    return {(row.collection, row.id): Version(*row) for row in rows}
 
 
 async def save_versions(
     session: AsyncSession, user_id: UUID, versions: Collection[Version]
 ) -> None:
-    statement = insert(SyncRecord)
-    statement = statement.on_conflict_do_update(
-        constraint="pk_sync_records",
-        set_={name: statement.excluded[name] for name in Version._fields},
-    )
     rows = [{"user_id": user_id, **version._asdict()} for version in versions]
-    await (await session.connection()).execute(statement, rows)
+    await session.execute(UPSERT_STATEMENT, {"rows": to_json(rows).decode()})

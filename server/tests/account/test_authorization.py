@@ -31,12 +31,14 @@ AUTHENTICATED_OPERATIONS = sorted(OPERATIONS.keys() - PUBLIC_OPERATIONS)
 PRIVATE_TEXT = "a private journal entry"
 TODAY = str(datetime.now(UTC).date())
 READER = {"language": "en", "knowledgeLevel": "beginner"}
-# A valid request for each operation that has a body.
+# A valid request for each operation that has a body or a query.
 REQUESTS = {
+    "GET /related-verses": {"params": {"verseKey": "2:153"}},
     "POST /chat": {"json": {"message": "What is patience?", **READER}},
     "POST /commentary": {"json": {"verseKey": "2:153", "level": "beginner", "language": "en"}},
     "POST /daily": {"json": {"date": TODAY, "topics": [], **READER}},
     "POST /purchase/verify": {"json": {"store": "apple", "receipt": "dev:manhal.plus.yearly:2"}},
+    "POST /reports": {"data": {"reason": "other", "text": "A generated text."}},
     "POST /search": {"json": {"query": "patience", "language": "en", "limit": 5}},
     "POST /sync": {"json": {"cursor": 0, "changes": [build_change("1", None, baseRevision=1)]}},
 }

@@ -81,10 +81,11 @@ test('an offline deletion says so and wipes nothing', async () => {
   expect(await keyValueStore.getAllKeys()).toEqual(expect.arrayContaining([...keys]));
 });
 
-test('deletion clears records, audio and images', async () => {
+test('deletion clears records, audio, images and reminders', async () => {
   const services = await signInFromSettings();
   await services.audioStore.writeFile('001001.mp3', new Uint8Array(1));
   const clearTemporaryFiles = jest.spyOn(services.fileSharing, 'clearTemporaryFiles');
+  const cancelReminders = jest.spyOn(services.notifications, 'cancelAll');
 
   await press('delete-account');
   await press('confirm');
@@ -93,6 +94,7 @@ test('deletion clears records, audio and images', async () => {
   expect(await services.keyValueStore.getAllKeys()).toEqual([]);
   expect(await services.audioStore.listFiles()).toEqual([]);
   expect(clearTemporaryFiles).toHaveBeenCalled();
+  expect(cancelReminders).toHaveBeenCalled();
 });
 
 test('tracking is off until it is allowed', async () => {

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
 import { deleteAccount } from '@/api/generated';
+import { draftCollection } from '@/features/journal';
 import { useProfile } from '@/features/profile';
 import { useSessionManager } from '@/features/session';
 import { CONFLICT_RULES, syncAccount, useAccountSync } from '@/features/sync';
@@ -50,7 +51,8 @@ export function useSignOut(): AccountMutation {
       // Changes that cannot be sent now stay on the phone for the account's next sign-in.
       await Promise.allSettled([syncAccount(accountSync)]);
       await ensureGuestProfile(accountSync.sessionManager, profile);
-      await accountSync.sessionManager.signOut();
+      // Drafts are never synced, so removing them would lose text.
+      await accountSync.sessionManager.signOut([draftCollection.name]);
     },
   });
 }

@@ -115,7 +115,7 @@ test('signing out keeps unsent changes and drafts for the same account', async (
   await store.putRecord({ ...notes, isSynced: false }, 'sent', {});
   await store.putRecord(drafts, 'draft', {});
 
-  await manager.signOut();
+  await manager.signOut([drafts.name]);
 
   const { partition } = await signIn('amina');
   expect(await partition.listAddresses('record')).toMatchObject([

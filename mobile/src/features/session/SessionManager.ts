@@ -22,9 +22,6 @@ import {
   type Session,
 } from './session';
 
-// Drafts are never synced, so signing out must not remove them.
-const UNSENT_TEXT_COLLECTIONS = ['journalDrafts'];
-
 /** Owns the session record, the access token and the record store of each owner. */
 export class SessionManager {
   readonly deviceStore: RecordStore;
@@ -106,12 +103,12 @@ export class SessionManager {
   }
 
   /** Removes the account's records from the phone, except changes that were not sent. */
-  signOut(): Promise<void> {
+  signOut(keptCollectionNames: string[]): Promise<void> {
     return this.queue.run(async () => {
       const { owner } = await this.loadSession();
       await this.saveSession(INITIAL_SESSION);
       this.onUserChange();
-      await removeSentRecords((await this.closeStore(owner)).partition, UNSENT_TEXT_COLLECTIONS);
+      await removeSentRecords((await this.closeStore(owner)).partition, keptCollectionNames);
       await this.tokens.deleteToken();
       await clearDeviceData(this.services);
     });

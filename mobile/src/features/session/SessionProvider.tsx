@@ -14,10 +14,7 @@ const [ManagerProvider, useSessionManager] =
 const [CurrentSessionProvider, useSession] = createRequiredContext<Session>('session');
 export { useSession, useSessionManager };
 
-export function createConnectedManager(
-  services: Services,
-  onUserChange: () => void,
-): SessionManager {
+function createConnectedManager(services: Services, onUserChange: () => void): SessionManager {
   const manager = new SessionManager(services, onUserChange);
   connectApi({
     http: services.http,

@@ -148,6 +148,17 @@ test('a failed verse plays on retry', async () => {
   expect([firstStatus, controller.getState().status]).toEqual(['failed', 'playing']);
 });
 
+test('a verse that fails to load leaves no earlier file on the lock screen', async () => {
+  const { player } = await startPlayback('2:255', 'continuous', async (key) =>
+    key === '2:255' ? buildFile(key) : Promise.reject(new Error()),
+  );
+
+  player.emitEvent({ type: 'end' });
+  await flushPromises();
+
+  expect(player.source).toBeNull();
+});
+
 test('a file that the player cannot decode is deleted', async () => {
   const { player, cache } = await startPlayback('2:255');
 

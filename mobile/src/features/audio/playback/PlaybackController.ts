@@ -3,7 +3,7 @@ import type { VerseKey } from '@/quran';
 import type { AudioPlayer, AudioPlayerEvent } from '@/services/audioPlayer';
 
 import { formatArtist, formatTrackTitle } from './describeTrack';
-import { IDLE_STATE, isActive, type PlaybackState } from './playbackState';
+import { IDLE_STATE, type PlaybackState } from './playbackState';
 import {
   findNextTrack,
   getOpeningTrack,
@@ -74,10 +74,11 @@ export class PlaybackController {
 
   /** Pauses, resumes, replays a finished verse, or retries a failed one. */
   togglePlayback(): void {
-    const { track, mode } = this.state;
+    const { track, mode, status } = this.state;
     if (!track) return;
-    if (isActive(this.state)) {
-      this.loadId++;
+    if (status === 'loading') {
+      this.unloadTrack({ status: 'paused' });
+    } else if (status === 'playing') {
       this.player.pause();
       this.setState({ status: 'paused' });
     } else if (this.isLoaded) {
@@ -88,10 +89,15 @@ export class PlaybackController {
   }
 
   stop(): void {
+    this.unloadTrack(IDLE_STATE);
+  }
+
+  /** Empties the player, or the lock screen could play the previous file under this track. */
+  private unloadTrack(changes: Partial<PlaybackState>): void {
     this.loadId++;
     this.isLoaded = false;
     void this.player.unload();
-    this.setState(IDLE_STATE);
+    this.setState(changes);
   }
 
   private setState(changes: Partial<PlaybackState>): void {
@@ -120,7 +126,7 @@ export class PlaybackController {
       this.startPlayer();
       this.prefetchAfter(track);
     } catch (error) {
-      if (loadId === this.loadId) this.setState({ status: 'failed', error });
+      if (loadId === this.loadId) this.unloadTrack({ status: 'failed', error });
     }
   }
 
@@ -171,11 +177,9 @@ export class PlaybackController {
 
   private handleError(track: Track): void {
     const verseKey = getRecitedVerseKey(track);
-    this.loadId++;
-    this.isLoaded = false;
     // A retry must download the file again.
     void this.cache.deleteFiles([verseKey]);
-    this.setState({
+    this.unloadTrack({
       status: 'failed',
       error: new Error(`The player could not decode the file of verse ${verseKey}.`),
     });

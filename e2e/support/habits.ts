@@ -24,7 +24,10 @@ export function buildChallengeRecords(
     challenges.map(({ dayOffset, ...fields }, index) => {
       const id = String(index);
       const startDate = getRelativeDate(dayOffset);
-      return [id, { id, startDate, lengthDays: 7, status: 'active', completedDates: [], ...fields }];
+      return [
+        id,
+        { id, startDate, lengthDays: 7, status: 'active', completedDates: [], ...fields },
+      ];
     }),
   );
 }

@@ -72,7 +72,9 @@ test('activity at most 23 hours apart never breaks the streak', () => {
       let instant = Date.parse(startDate);
 
       const [dates, streak] = runInTimeZone(timeZone, () => {
-        const days = intervalHours.map((hours) => toLocalDate(new Date((instant += hours * HOUR_MS))));
+        const days = intervalHours.map((hours) =>
+          toLocalDate(new Date((instant += hours * HOUR_MS))),
+        );
         return [days, computeStreak(days)] as const;
       });
 
@@ -97,7 +99,10 @@ test('flying from Jakarta to an earlier date in Los Angeles keeps a streak of 4'
     getDateIn('America/Los_Angeles', '2027-01-12T07:00Z'),
   ];
 
-  const streak = computeStreak([...listActiveDates('2027-01-09', [true, true, true]), ...lastDates]);
+  const streak = computeStreak([
+    ...listActiveDates('2027-01-09', [true, true, true]),
+    ...lastDates,
+  ]);
 
   expect(lastDates).toEqual(['2027-01-12', '2027-01-11']);
   expect(streak.current).toBe(4);

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Card, Column, ErrorState, Notice, SectionLabel, SkeletonLines } from '@/components';
 import { useRecords } from '@/storage';
@@ -10,6 +9,7 @@ import { SCREEN_MARGIN, spacing } from '@/theme';
 
 import { ActiveChallengeCard } from './ActiveChallengeCard';
 import { challengeCollection } from './challenge';
+import { ChallengeHeading } from './ChallengeHeading';
 import { ChallengePicker } from './ChallengePicker';
 import { ChallengeRow } from './ChallengeRow';
 import { useChallenges } from './hooks';
@@ -46,16 +46,17 @@ export function ChallengeList({ header }: { header: ReactElement }): ReactElemen
   }
 
   return (
-    <FlashList
+    <FlatList
       data={history}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
         <Card style={styles.item}>
           <ChallengeRow
-            challenge={item}
             onPress={() => router.push(`/challenges/${item.id}`)}
             testID={`challenge-${item.status}`}
-          />
+          >
+            <ChallengeHeading challenge={item} />
+          </ChallengeRow>
         </Card>
       )}
       ListHeaderComponent={
@@ -67,7 +68,6 @@ export function ChallengeList({ header }: { header: ReactElement }): ReactElemen
           {history.length > 0 && <SectionLabel label={t('challenges.history')} />}
         </Column>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
       testID="challenge-list"
     />

@@ -1,22 +1,19 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Icon, Row, Touchable } from '@/components';
 import { spacing } from '@/theme';
 
-import type { Challenge } from './challenge';
-import { ChallengeHeading } from './ChallengeHeading';
-
 interface ChallengeRowProps {
-  challenge: Challenge;
+  children: ReactNode;
   onPress(): void;
   testID: string;
 }
 
-export function ChallengeRow({ challenge, onPress, testID }: ChallengeRowProps): ReactElement {
+export function ChallengeRow({ children, onPress, testID }: ChallengeRowProps): ReactElement {
   return (
     <Touchable role="button" onPress={() => onPress()} testID={testID}>
       <Row style={{ padding: spacing.lg }}>
-        <ChallengeHeading challenge={challenge} />
+        {children}
         <Icon name="chevron-right" size={18} color="secondaryText" />
       </Row>
     </Touchable>

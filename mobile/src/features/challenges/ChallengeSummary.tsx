@@ -2,10 +2,11 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ListRow, SkeletonLines } from '@/components';
+import { AppText, Column, Row, SkeletonLines, StarBadge } from '@/components';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme';
 
+import { ChallengeHeading } from './ChallengeHeading';
 import { ChallengeRow } from './ChallengeRow';
 import { GraceNotice } from './GraceNotice';
 import { useChallenges } from './hooks';
@@ -30,19 +31,27 @@ export function ChallengeSummary(): ReactElement {
   if (!challenge) {
     const hasLapsed = challenges[0]?.status === 'lapsed';
     return (
-      <ListRow
-        icon="flag"
-        label={t(hasLapsed ? 'challenges.restart' : 'challenges.inviteTitle')}
-        description={t(hasLapsed ? 'challenges.outcome.lapsed' : 'challenges.inviteMessage')}
-        onPress={openChallenges}
-        testID="challenge-invitation"
-      />
+      <ChallengeRow onPress={openChallenges} testID="challenge-invitation">
+        <Row gap="md" fill>
+          <StarBadge icon={hasLapsed ? 'sunrise' : 'flag'} size={54} />
+          <Column gap="none" fill>
+            <AppText variant="bodyStrong">
+              {t(hasLapsed ? 'challenges.restart' : 'challenges.inviteTitle')}
+            </AppText>
+            <AppText variant="caption" color="secondaryText">
+              {t(hasLapsed ? 'challenges.outcome.lapsed' : 'challenges.inviteMessage')}
+            </AppText>
+          </Column>
+        </Row>
+      </ChallengeRow>
     );
   }
 
   return (
     <Column gap="none">
-      <ChallengeRow challenge={challenge} onPress={openChallenges} testID="challenge-summary" />
+      <ChallengeRow onPress={openChallenges} testID="challenge-summary">
+        <ChallengeHeading challenge={challenge} />
+      </ChallengeRow>
       {isGraceDay(challenge, today) && (
         <Column style={{ paddingHorizontal: spacing.lg, paddingBottom: spacing.lg }}>
           <GraceNotice />

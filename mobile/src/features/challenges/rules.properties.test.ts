@@ -106,7 +106,9 @@ test('an active challenge completes on its final date when no more days are miss
   checkProperty((scenario) => {
     const challenge = settleChallenge(scenario);
     const finalDate = getFinalDate(challenge, scenario.today);
-    const comingDates = Array.from({ length: 91 }, (_, index) => shiftUtcDate(scenario.today, index));
+    const comingDates = Array.from({ length: 91 }, (_, index) =>
+      shiftUtcDate(scenario.today, index),
+    );
     const activeDates = [...new Set([...scenario.activeDates, ...comingDates])];
 
     const outcome = settleChallenge({ ...scenario, challenge, activeDates });

@@ -28,7 +28,10 @@ const records = {
 };
 
 function loadData() {
-  const store = new RecordStore(createMemoryKeyValueStore(buildStorageEntries({ records })), 'guest');
+  const store = new RecordStore(
+    createMemoryKeyValueStore(buildStorageEntries({ records })),
+    'guest',
+  );
   return loadExportData(store, NOW);
 }
 

@@ -6,7 +6,11 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 
 test('the toggle schedules the time proposed for the best time of day', async () => {
   const notifications = createMemoryNotifications();
-  await renderApp({ url: '/settings', profile: { bestTime: 'night' }, services: { notifications } });
+  await renderApp({
+    url: '/settings',
+    profile: { bestTime: 'night' },
+    services: { notifications },
+  });
 
   fireEvent.press(await screen.findByTestId('reminder-toggle'));
 
@@ -51,9 +55,9 @@ test('completing the day skips its reminder', async () => {
   fireEvent.press(await screen.findByTestId('complete-day'));
 
   await waitFor(() =>
-    expect(notifications.getSchedule().find(({ trigger }) => trigger.type === 'date')).toMatchObject(
-      { trigger: { date: new Date(2027, 0, 22, 20) } },
-    ),
+    expect(
+      notifications.getSchedule().find(({ trigger }) => trigger.type === 'date'),
+    ).toMatchObject({ trigger: { date: new Date(2027, 0, 22, 20) } }),
   );
 });
 

@@ -17,7 +17,11 @@ const expo = jest.mocked(ExpoNotifications);
 let triggers: unknown[];
 
 function buildSundayReminder(hour: number) {
-  return { title: 'T', body: 'B', trigger: { type: 'weekly', weekday: 0, hour, minute: 0 } as const };
+  return {
+    title: 'T',
+    body: 'B',
+    trigger: { type: 'weekly', weekday: 0, hour, minute: 0 } as const,
+  };
 }
 
 beforeEach(() => {

@@ -101,7 +101,7 @@ export function EntryEditor({ content }: { content: EditorContent }): ReactEleme
         value={form.body}
         onChangeText={form.setBody}
         characterLimit={MAX_BODY_LENGTH}
-        style={{ minHeight: 220 }}
+        style={{ minHeight: draft.promptText ? 220 : 320 }}
         testID="entry-body"
       />
       {entry && form.hasChanges && (

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useDeferredValue, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { Card, Column, EmptyState, ErrorState, SectionLabel, SkeletonLines } from '@/components';
 import { useFormatter } from '@/i18n';
@@ -72,8 +71,9 @@ export function JournalList({ header }: { header: ReactElement }): ReactElement 
     );
   }
 
+  // FlashList 2.0 throws when a row changes height while it is being removed.
   return (
-    <FlashList
+    <FlatList
       data={ids ?? []}
       keyExtractor={(entryId) => entryId}
       renderItem={renderEntry}
@@ -86,8 +86,10 @@ export function JournalList({ header }: { header: ReactElement }): ReactElement 
         </Column>
       }
       ListEmptyComponent={renderEmptyList()}
-      // A new entry must appear in view, not above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      // Each mounted row reads its entry.
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={7}
       automaticallyAdjustKeyboardInsets
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"

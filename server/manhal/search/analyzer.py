@@ -10,6 +10,16 @@ from manhal.search.stemming import create_stemmer
 # Function words are indexed only as halves of word pairs.
 FUNCTION_TERM_PREFIX = "_"
 
+# Where a word that its own language's texts lack may be a loanword or a cognate.
+RELATED_LANGUAGES = {
+    Language.TR: [Language.EN],
+    Language.FR: [Language.EN],
+    Language.UR: [Language.AR],
+    Language.ID: [Language.MS, Language.EN],
+    Language.MS: [Language.ID, Language.EN],
+    Language.HA: [Language.EN],
+}
+
 
 class QueryWords(ApiModel):
     """One language's entry of `query-words.json`. Each value is a space-separated word list."""

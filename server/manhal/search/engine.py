@@ -12,7 +12,7 @@ from manhal.search.arrays import FloatArray
 from manhal.search.expansion import QueryExpander
 from manhal.search.index.model import SearchModel
 from manhal.search.layout import VerseLayout
-from manhal.search.personal import GENERAL_SITUATION, is_personal, score_situation_verses
+from manhal.search.personal import is_personal, score_situation_verses
 from manhal.search.phrases import PhraseFinder
 from manhal.search.query import detect_language, parse_query
 from manhal.search.ranking import apply_feedback, is_answerable, score_coverage, select_verses
@@ -23,7 +23,8 @@ from manhal.search.vocabulary import Vocabulary
 
 # A shorter exact phrase ("my mother") can be personal as well.
 MIN_QUOTATION_WORD_COUNT = 4
-PERSONAL_TEXT_WEIGHT = 0.2
+PERSONAL_TEXT_WEIGHT = 0.35
+SITUATION_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -72,10 +73,13 @@ class SearchEngine:
             # A quoted verse is Arabic even when the query was read as Urdu.
             term_ids |= self.vocabularies[Language.AR].find_term_ids(words)
         is_quotation = bool(quoted_verses) and len(words) >= MIN_QUOTATION_WORD_COUNT
-        matches = self._matcher.match_situations(text, language)
+        matches = self._matcher.rank_situations(text, language, SITUATION_COUNT)
         if not is_quotation and is_personal(query, matches, best_coverage):
-            comfort = score_situation_verses(self._library, [*matches, GENERAL_SITUATION])
-            scores = comfort + PERSONAL_TEXT_WEIGHT * scores * self.layout.is_in_pool
+            pool_scores = apply_feedback(
+                self._model, self.layout, coverage * self.layout.is_in_pool
+            )
+            scores = score_situation_verses(self._library, matches)
+            scores += PERSONAL_TEXT_WEIGHT * pool_scores * self.layout.is_in_pool
             return Ranking(scores, [], True, term_ids)
         if not is_answerable(concepts, best_coverage):
             scores = np.zeros_like(scores)

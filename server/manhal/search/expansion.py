@@ -1,9 +1,9 @@
 """Finds the terms, in any language, that stand for each stem of a query."""
 
-
 import numpy as np
 
 from manhal.corpus.identifiers import Language
+from manhal.search.analyzer import RELATED_LANGUAGES
 from manhal.search.arrays import compute_cosines, find_top_indexes, sum_rows, take_row_maximum
 from manhal.search.concepts import Concept, expand_stem
 from manhal.search.index.model import SearchModel
@@ -17,15 +17,6 @@ TRANSLATION_WEIGHT = 0.9
 MIN_TRANSLATION_COSINE = 0.3
 MIN_RELATIVE_TRANSLATION_COSINE = 0.75
 
-# Where a word that its own language's texts lack may be a loanword or a cognate.
-RELATED_LANGUAGES = {
-    Language.TR: [Language.EN],
-    Language.FR: [Language.EN],
-    Language.UR: [Language.AR],
-    Language.ID: [Language.MS, Language.EN],
-    Language.MS: [Language.ID, Language.EN],
-    Language.HA: [Language.EN],
-}
 RELATED_LANGUAGE_WEIGHT = 0.8
 MIN_COGNATE_LENGTH = 5
 

@@ -9,17 +9,20 @@ from manhal.search.query import Query
 from manhal.search.situations import SituationMatch
 
 FEELING_EVIDENCE = 0.9
-FIRST_PERSON_EVIDENCE = 0.55
+FIRST_PERSON_EVIDENCE = 0.65
 QUESTION_EVIDENCE = -0.45
+LONG_STATEMENT_EVIDENCE = 0.25
+LONG_STATEMENT_WORD_COUNT = 6
 # A query that some verse covers well is about the text.
 COVERAGE_EVIDENCE = -1.0
 MIN_PERSONAL_EVIDENCE = 0.35
 MIN_SUFFIXED_WORD_LENGTH = 5
 
 # Hardship in general, for words that name no single situation.
-GENERAL_SITUATION = SituationMatch("struggling", 0.3)
-CONFIDENCE_EXPONENT = 3
-RANK_DECAY = 0.88
+GENERAL_SITUATION_ID = "struggling"
+GENERAL_EVIDENCE = 0.4
+EVIDENCE_EXPONENT = 2
+RANK_DECAY = 0.92
 
 
 def is_personal(query: Query, matches: list[SituationMatch], best_coverage: float) -> bool:
@@ -34,6 +37,8 @@ def is_personal(query: Query, matches: list[SituationMatch], best_coverage: floa
         + FEELING_EVIDENCE * (not analyzer.feeling_words.isdisjoint(words))
         + FIRST_PERSON_EVIDENCE * is_first_person
         + QUESTION_EVIDENCE * query.is_question
+        + LONG_STATEMENT_EVIDENCE
+        * (len(words) >= LONG_STATEMENT_WORD_COUNT and not query.is_question)
         + COVERAGE_EVIDENCE * best_coverage
     )
     return evidence >= MIN_PERSONAL_EVIDENCE
@@ -42,8 +47,10 @@ def is_personal(query: Query, matches: list[SituationMatch], best_coverage: floa
 def score_situation_verses(library: Library, matches: list[SituationMatch]) -> FloatArray:
     """Return scores up to 1, highest for the verses that several matching situations share."""
     scores = np.zeros(len(VERSE_KEYS), np.float32)
-    for match in matches:
+    general_match = SituationMatch(GENERAL_SITUATION_ID, GENERAL_EVIDENCE)
+    for match in [*matches, general_match]:
         verses = [VERSE_INDEXES[key] for key in library.situations[match.situation_id].verse_keys]
-        weight = match.confidence**CONFIDENCE_EXPONENT
+        weight = match.evidence**EVIDENCE_EXPONENT
         scores[verses] += weight * RANK_DECAY ** np.arange(len(verses))
-    return scores / scores.max() if matches else scores
+    scores /= scores.max()
+    return scores

@@ -32,7 +32,10 @@ function resolveNumbers([surahNumber = 0, firstAyah, lastAyah = 0]: number[]): R
 
 /** Reads "2:255", "٢ ٢٥٥", "baqara 255-257", "surah Yasin" or "Ayat al-Kursi". */
 export function parseReference(text: string): Reference | null {
-  const words = splitFoldedWords(text).flatMap((word) => word.match(/[0-9]+|[^0-9]+/g) ?? []);
+  // Folding alone would turn the Turkish surah name Şûrâ into the word "sura".
+  const words = splitFoldedWords(text.replace(/ş/gi, 'sh')).flatMap(
+    (word) => word.match(/[0-9]+|[^0-9]+/g) ?? [],
+  );
   if (words.length === 0) return null;
   const namedVerseKey = findNamedVerseKey(words);
   if (namedVerseKey) return { kind: 'verses', verseKeys: [namedVerseKey] };

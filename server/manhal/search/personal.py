@@ -16,6 +16,9 @@ LONG_STATEMENT_WORD_COUNT = 6
 # A query that some verse covers well is about the text.
 COVERAGE_EVIDENCE = -1.0
 MIN_PERSONAL_EVIDENCE = 0.35
+# A half-remembered verse can be in the first person too.
+PARAPHRASE_STEM_COUNT = 3
+PARAPHRASE_COVERAGE = 0.8
 MIN_SUFFIXED_WORD_LENGTH = 5
 
 # Hardship in general, for words that name no single situation.
@@ -26,6 +29,8 @@ RANK_DECAY = 0.92
 
 
 def is_personal(query: Query, matches: list[SituationMatch], best_coverage: float) -> bool:
+    if len(query.stems) >= PARAPHRASE_STEM_COUNT and best_coverage >= PARAPHRASE_COVERAGE:
+        return False
     analyzer = query.vocabulary.analyzer
     words = query.words
     is_first_person = not analyzer.first_person_words.isdisjoint(words) or any(

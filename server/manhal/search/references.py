@@ -50,6 +50,8 @@ class ReferenceResolver:
 
     def resolve_reference(self, text: str) -> list[str] | None:
         """Return the verses that `text` names: none if they do not exist, None if no reference."""
+        # Folding alone would turn the Turkish surah name Şûrâ into the word "sura".
+        text = text.lower().replace("ş", "sh")
         words = [part for word in self._split_words(text) for part in NUMBER_OR_NAME.findall(word)]
         for key in self._build_keys(words):
             if key in self._verse_keys:

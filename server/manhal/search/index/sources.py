@@ -57,7 +57,7 @@ def read_tags(corpus: Corpus, texts: LanguageTexts) -> list[str]:
                 tags[key] += [text.name, *text.keywords]
     if has_file(texts, "surahs.json"):
         for number, surah in enumerate(texts.surahs, start=1):
-            tags[f"{number}:1"] += [surah.name, surah.meaning]
+            tags[f"{number}:1"].append(surah.name)
     return [" ".join(names) for names in tags.values()]
 
 

@@ -22,7 +22,7 @@ RELATED_LANGUAGES = {
 
 
 class QueryWords(ApiModel):
-    """One language's entry of `query-words.json`. Each value is a space-separated word list."""
+    """One language's entry of `query-words.json`. Each string is a space-separated word list."""
 
     function: str
     # Words that frame a request ("what does the Quran say about") without naming its subject.
@@ -31,6 +31,7 @@ class QueryWords(ApiModel):
     question: str
     feeling: str
     first_person_suffixes: str
+    honorifics: list[str]
 
 
 class Analyzer:
@@ -46,6 +47,13 @@ class Analyzer:
         self.question_words = frozenset(folding.split_words(query_words.question))
         self.feeling_words = frozenset(folding.split_words(query_words.feeling))
         self.first_person_suffixes = tuple(folding.split_words(query_words.first_person_suffixes))
+        self._honorifics = [" ".join(folding.split_words(text)) for text in query_words.honorifics]
+
+    def remove_honorifics(self, words: list[str]) -> list[str]:
+        text = f" {' '.join(words)} "
+        for honorific in self._honorifics:
+            text = text.replace(f" {honorific} ", " ")
+        return text.split()
 
     def get_term(self, word: str) -> str:
         return FUNCTION_TERM_PREFIX + word if word in self.function_words else self.stem_word(word)

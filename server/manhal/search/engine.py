@@ -59,9 +59,9 @@ class SearchEngine:
         self._expander = QueryExpander(model, self.layout, self.vocabularies, thesaurus)
 
     def rank_verses(self, text: str, interface_language: Language) -> Ranking:
-        words = self.vocabularies[interface_language].analyzer.split_words(text)
-        language = detect_language(words, interface_language, self.vocabularies, self._model)
+        language = detect_language(text, interface_language, self.vocabularies, self._model)
         query = parse_query(text, self.vocabularies[language])
+        words = query.words
         concepts = self._expander.expand_query(query)
         term_ids = frozenset[int]().union(*(concept.term_ids for concept in concepts))
         coverage = score_coverage(query, concepts)
@@ -73,7 +73,7 @@ class SearchEngine:
             # A quoted verse is Arabic even when the query was read as Urdu.
             term_ids |= self.vocabularies[Language.AR].find_term_ids(words)
         is_quotation = bool(quoted_verses) and len(words) >= MIN_QUOTATION_WORD_COUNT
-        matches = self._matcher.rank_situations(text, language, SITUATION_COUNT)
+        matches = self._matcher.rank_situations(words, language, SITUATION_COUNT)
         if not is_quotation and is_personal(query, matches, best_coverage):
             pool_scores = apply_feedback(
                 self._model, self.layout, coverage * self.layout.is_in_pool

@@ -12,6 +12,8 @@ MAX_STEM_COUNT = 16
 # Another language must know this much more of the query than the interface's language does.
 INTERFACE_LANGUAGE_MARGIN = 0.2
 FREQUENCY_TIE_BREAK = 0.1
+# Folding replaces these with Arabic letters.
+URDU_LETTERS = frozenset("ہےیکھں")
 
 
 @dataclass(frozen=True)
@@ -30,7 +32,7 @@ class Query:
 
 def parse_query(text: str, vocabulary: Vocabulary) -> Query:
     analyzer = vocabulary.analyzer
-    words = analyzer.split_words(text)
+    words = analyzer.remove_honorifics(analyzer.split_words(text))
     subject_words = [
         word
         for word, next_word in zip_longest(words, words[1:], fillvalue="")
@@ -49,12 +51,15 @@ def parse_query(text: str, vocabulary: Vocabulary) -> Query:
 
 
 def detect_language(
-    words: list[str],
+    text: str,
     interface_language: Language,
     vocabularies: dict[Language, Vocabulary],
     model: SearchModel,
 ) -> Language:
-    """Return the language that knows the largest share of `words`."""
+    """Return the language that knows the largest share of the words of `text`."""
+    words = vocabularies[interface_language].analyzer.split_words(text)
+    is_urdu_keyboard = interface_language != Language.AR and not URDU_LETTERS.isdisjoint(text)
+    expected_language = Language.UR if is_urdu_keyboard else interface_language
 
     def score_word(word: str, vocabulary: Vocabulary) -> float:
         analyzer = vocabulary.analyzer
@@ -68,6 +73,6 @@ def detect_language(
 
     def score_language(language: Language) -> float:
         total = sum(score_word(word, vocabularies[language]) for word in words)
-        return total + INTERFACE_LANGUAGE_MARGIN * len(words) * (language == interface_language)
+        return total + INTERFACE_LANGUAGE_MARGIN * len(words) * (language == expected_language)
 
     return max(Language, key=score_language)

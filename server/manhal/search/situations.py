@@ -3,6 +3,8 @@
 import math
 from dataclasses import dataclass
 
+import numpy as np
+
 from manhal.corpus.corpus import Corpus
 from manhal.corpus.identifiers import Language
 from manhal.search.analyzer import RELATED_LANGUAGES, load_analyzers
@@ -44,27 +46,30 @@ class SituationMatcher:
 
     def match_situations(self, text: str, language: Language) -> list[SituationMatch]:
         """Return the likely situations, best first. `text` need not be in `language`."""
-        ranked = self.rank_situations(text, language, MAX_MATCH_COUNT)
-        return [
-            match
-            for match in ranked
-            if match.evidence >= max(MIN_EVIDENCE, MIN_RELATIVE_EVIDENCE * ranked[0].evidence)
-        ]
-
-    def rank_situations(self, text: str, language: Language, limit: int) -> list[SituationMatch]:
-        """Return the situations with any evidence, however weak, best first."""
         words = self._analyzers[language].split_words(text)
         candidates = (
             self._sum_evidence(words, other) * (1 if other == language else OTHER_LANGUAGE_WEIGHT)
-            for other in self._features
+            for other in Language
         )
         evidence = max(candidates, key=lambda values: float(values.max()))
+        minimum = max(MIN_EVIDENCE, MIN_RELATIVE_EVIDENCE * float(evidence.max()))
+        return self._list_matches(evidence * (evidence >= minimum), MAX_MATCH_COUNT)
+
+    def rank_situations(
+        self, words: list[str], language: Language, limit: int
+    ) -> list[SituationMatch]:
+        """Return the situations with any evidence in `words` of `language`, best first."""
+        return self._list_matches(self._sum_evidence(words, language), limit)
+
+    def _list_matches(self, evidence: FloatArray, limit: int) -> list[SituationMatch]:
         return [
             SituationMatch(self._situation_ids[index], float(evidence[index]))
             for index in find_top_indexes(evidence, limit)
         ]
 
     def _sum_evidence(self, words: list[str], language: Language) -> FloatArray:
+        if language not in self._features:
+            return np.zeros(len(self._situation_ids))
         evidence = self._features[language].sum_evidence(words)
         unknown_words = self._features[language].list_unknown_words(words)
         for related_language in RELATED_LANGUAGES.get(language, []):

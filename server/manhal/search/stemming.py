@@ -1,5 +1,6 @@
 """Stemmers for folded words: Snowball where it tolerates folding, affix stripping elsewhere."""
 
+import re
 from collections.abc import Callable
 from dataclasses import dataclass
 
@@ -57,22 +58,21 @@ AFFIX_RULES = {
 
 
 class AffixStemmer:
+    """Strips the longest affixes that leave a stem of the minimum length."""
+
     def __init__(self, rules: AffixRules, folding: Folding) -> None:
-        self._rules = rules
-        self._prefixes = sorted(folding.split_words(rules.prefixes), key=len, reverse=True)
-        self._suffixes = sorted(folding.split_words(rules.suffixes), key=len, reverse=True)
+        prefixes = "|".join(sorted(folding.split_words(rules.prefixes), key=len, reverse=True))
+        suffixes = "|".join(folding.split_words(rules.suffixes))
+        self._prefix = re.compile(f"^(?:{prefixes})(?=.{{{rules.min_stem_length}}})")
+        self._suffix = re.compile(f"(?<=.{{{rules.min_stem_length}}})(?:{suffixes})$")
+        self._max_suffix_count = rules.max_suffix_count
 
     def stem_word(self, word: str) -> str:
-        word = self._strip_affix(word, self._prefixes, str.removeprefix)
-        for _ in range(self._rules.max_suffix_count):
-            word = self._strip_affix(word, self._suffixes, str.removesuffix)
-        return word
-
-    def _strip_affix(self, word: str, affixes: list[str], remove: Callable[[str, str], str]) -> str:
-        for affix in affixes:
-            stem = remove(word, affix)
-            if self._rules.min_stem_length <= len(stem) < len(word):
-                return stem
+        word = self._prefix.sub("", word, count=1)
+        for _ in range(self._max_suffix_count):
+            word, removed_count = self._suffix.subn("", word, count=1)
+            if not removed_count:
+                break
         return word
 
 

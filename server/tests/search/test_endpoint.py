@@ -12,7 +12,7 @@ async def test_result_holds_the_translation_and_its_matched_words(client, corpus
 
     [result] = response.json()["results"]
     assert result["snippet"] == corpus.quran.get_translation(result["verseKey"], Language.EN)
-    assert {"hardship", "ease", "العسر"} <= set(result["matchedWords"])
+    assert {"hardship", "ease", "يسرا"} <= set(result["matchedWords"])
 
 
 async def test_arabic_snippet_is_the_uthmani_text(client, corpus):

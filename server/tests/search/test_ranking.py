@@ -63,6 +63,10 @@ def test_frame_of_a_question_is_ignored(find_keys):
     assert find_keys("What does the Quran say about spiders?")[0] == "29:41"
 
 
+def test_honorific_is_ignored(find_keys):
+    assert find_keys("ناقة صالح عليه السلام", "ar") == find_keys("ناقة صالح", "ar")
+
+
 def test_typing_error_is_corrected(find_keys):
     assert find_keys("pomegarnates")[0] in {"6:99", "6:141", "55:68"}
 

@@ -8,6 +8,8 @@ from manhal.search.arrays import FloatArray
 from manhal.search.query import Query
 from manhal.search.situations import SituationMatch
 
+SITUATION_EVIDENCE = 0.65
+MAX_SITUATION_EVIDENCE = 1.5
 FEELING_EVIDENCE = 0.9
 FIRST_PERSON_EVIDENCE = 0.65
 QUESTION_EVIDENCE = -0.45
@@ -38,7 +40,7 @@ def is_personal(query: Query, matches: list[SituationMatch], best_coverage: floa
         for word in words
     )
     evidence = (
-        (matches[0].confidence if matches else 0)
+        SITUATION_EVIDENCE * min(matches[0].evidence if matches else 0, MAX_SITUATION_EVIDENCE)
         + FEELING_EVIDENCE * (not analyzer.feeling_words.isdisjoint(words))
         + FIRST_PERSON_EVIDENCE * is_first_person
         + QUESTION_EVIDENCE * query.is_question

@@ -12,8 +12,6 @@ from manhal.search.folding import Folding
 SNOWBALL_ALGORITHMS = {
     Language.EN: "english",
     Language.FR: "french",
-    Language.ID: "indonesian",
-    Language.MS: "indonesian",
 }
 
 
@@ -25,7 +23,12 @@ class AffixRules:
     min_stem_length: int
 
 
+# Snowball's Indonesian stemmer merges distinct words (persatuan, satu), so its roots only
+# propose variants.
+MALAY_CLITICS = AffixRules(suffixes="nya lah kah pun ku mu", max_suffix_count=2, min_stem_length=4)
 AFFIX_RULES = {
+    Language.ID: MALAY_CLITICS,
+    Language.MS: MALAY_CLITICS,
     Language.AR: AffixRules(
         prefixes="وبال وال بال كال فال ولل لل ال و",
         suffixes="هما كما ها هم هن كم نا ون ين وا ا",
@@ -82,3 +85,11 @@ def create_stemmer(language: Language, folding: Folding) -> Callable[[str], str]
     # A cache size of 0 keeps users' words out of process memory.
     stem_word: Callable[[str], str] = Stemmer.Stemmer(SNOWBALL_ALGORITHMS[language], 0).stemWord
     return stem_word
+
+
+def create_root_finder(language: Language) -> Callable[[str], str]:
+    """Return a function from a stem to the root that it shares with its derived words."""
+    if language not in (Language.ID, Language.MS):
+        return lambda stem: stem
+    find_root: Callable[[str], str] = Stemmer.Stemmer("indonesian", 0).stemWord
+    return find_root

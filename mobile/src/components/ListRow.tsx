@@ -6,26 +6,43 @@ import { playSelectionHaptic, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
-import { Column } from './layout';
+import { Column, Row } from './layout';
 import { ToggleIndicator } from './ToggleIndicator';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
   label: string;
   description?: string;
+  value?: string;
+  valueLanguage?: Language;
   icon?: IconName;
   isDestructive?: boolean;
   testID?: string;
 }
 
-function RowContent({ label, description, icon, isDestructive }: RowContentProps): ReactElement {
+/** A value that does not fit beside the label moves below it. */
+function RowContent({
+  label,
+  description,
+  value,
+  valueLanguage,
+  icon,
+  isDestructive,
+}: RowContentProps): ReactElement {
   return (
     <>
       {icon && <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'secondaryText'} />}
-      <Column gap="none" style={styles.texts}>
-        <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
-          {label}
-        </AppText>
+      <Column gap="none" fill>
+        <Row wrap gap="md" justify="space-between" style={styles.heading}>
+          <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+            {label}
+          </AppText>
+          {value && (
+            <AppText variant="small" color="secondaryText" language={valueLanguage}>
+              {value}
+            </AppText>
+          )}
+        </Row>
         {description && (
           <AppText variant="caption" color="secondaryText">
             {description}
@@ -37,34 +54,15 @@ function RowContent({ label, description, icon, isDestructive }: RowContentProps
 }
 
 interface ListRowProps extends RowContentProps {
-  value?: string;
-  valueLanguage?: Language;
   /** Replaces the chevron. */
   accessory?: ReactNode;
   onPress?: () => void;
 }
 
-export function ListRow({
-  value,
-  valueLanguage,
-  accessory,
-  onPress,
-  ...props
-}: ListRowProps): ReactElement {
+export function ListRow({ accessory, onPress, ...props }: ListRowProps): ReactElement {
   const content = (
     <>
       <RowContent {...props} />
-      {value && (
-        <AppText
-          variant="small"
-          color="secondaryText"
-          align="end"
-          language={valueLanguage}
-          style={styles.value}
-        >
-          {value}
-        </AppText>
-      )}
       {accessory ?? (onPress && <Icon name="chevron-right" size={18} color="secondaryText" />)}
     </>
   );
@@ -114,6 +112,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  texts: { flex: 1 },
-  value: { maxWidth: '42%' },
+  heading: { rowGap: 0 },
 });

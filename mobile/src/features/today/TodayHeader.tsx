@@ -30,7 +30,12 @@ export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
       </AppText>
       <Row>
         <Column fill>
-          <AppText role="heading" variant="title" size={name.length > SHORT_NAME_LENGTH ? 20 : 26}>
+          <AppText
+            role="heading"
+            variant="title"
+            maxFontSizeMultiplier={1.2}
+            size={name.length > SHORT_NAME_LENGTH ? 20 : 26}
+          >
             {name ? t('today.greetingNamed', { name }) : t('today.greeting')}
           </AppText>
         </Column>

@@ -1,4 +1,5 @@
-import { addDays, differenceInCalendarDays, lightFormat, parseISO } from 'date-fns';
+import { addDays, lightFormat, parseISO } from 'date-fns';
+import { millisecondsInDay } from 'date-fns/constants';
 
 /** A calendar date in the device's time zone, as YYYY-MM-DD. Sorts chronologically as text. */
 export type LocalDate = string;
@@ -18,5 +19,7 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
 
 /** Returns a positive count when `endDate` is after `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
+  // A date without a time parses as UTC, where days are equally long. The streak calls this for
+  // every active date, and local parsing is many times slower.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }

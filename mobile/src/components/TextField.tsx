@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { useLanguage } from '@/i18n';
+import { LANGUAGES, useLanguage, type Language } from '@/i18n';
 import { countCharacters } from '@/lib/countCharacters';
 import { createStyles, getFontStyle, radius, spacing, useTheme } from '@/theme';
 
@@ -17,6 +17,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   /** Shows a counter, and an error above the limit. The text itself is never cut. */
   characterLimit?: number;
   error?: string;
+  /** The language of the text, when it is not the interface's. Selects font and alignment. */
+  language?: Language;
   icon?: IconName;
   /** Shown inside the field, at its end. */
   accessory?: ReactNode;
@@ -24,10 +26,21 @@ interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, characterLimit, error, icon, accessory, style, onFocus, onBlur, ...inputProps } =
-    props;
+  const {
+    label,
+    characterLimit,
+    error,
+    icon,
+    accessory,
+    language: languageCode,
+    style,
+    onFocus,
+    onBlur,
+    ...inputProps
+  } = props;
   const { t } = useTranslation();
-  const language = useLanguage();
+  const interfaceLanguage = useLanguage();
+  const language = languageCode ? LANGUAGES[languageCode] : interfaceLanguage;
   const { colors, scheme } = useTheme();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
@@ -66,7 +79,7 @@ export function TextField(props: TextFieldProps): ReactElement {
         {accessory}
       </Row>
       {(message || characterLimit) && (
-        <Row align="flex-start" justify="space-between" style={styles.footer}>
+        <Row wrap align="flex-start" justify="space-between" style={styles.footer}>
           <AppText role={message ? 'alert' : undefined} variant="caption" color="danger">
             {message}
           </AppText>

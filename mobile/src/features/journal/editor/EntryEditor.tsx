@@ -98,6 +98,7 @@ export function EntryEditor({ content }: { content: EditorContent }): ReactEleme
         scrollEnabled={false}
         label={t('journal.bodyLabel')}
         placeholder={t('journal.placeholder')}
+        language={draft.language}
         value={form.body}
         onChangeText={form.setBody}
         characterLimit={MAX_BODY_LENGTH}

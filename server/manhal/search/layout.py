@@ -15,6 +15,8 @@ class VerseLayout:
         passage_lengths = [len(expand_verse_range(ruku)) for ruku in corpus.quran.divisions.rukus]
         self.passage_indexes = np.repeat(np.arange(len(passage_lengths)), passage_lengths)
         self.is_in_pool = np.array([key in corpus.library.daily_verses for key in VERSE_KEYS])
+        familiar_keys = corpus.library.familiar_verse_keys
+        self.is_familiar = np.array([key in familiar_keys for key in VERSE_KEYS])
         log_lengths = np.log([len(verse.split()) for verse in corpus.quran.search_spelling])
         self.standardized_lengths = (log_lengths - log_lengths.mean()) / log_lengths.std()
         surahs = self.surah_indexes

@@ -28,6 +28,8 @@ FEEDBACK_VERSE_COUNT = 8
 FEEDBACK_SHARPNESS = 4
 # A longer verse is more often a complete statement.
 LENGTH_WEIGHT = 0.04
+# Among equal matches, people expect the well-known verse.
+FAMILIAR_WEIGHT = 0.05
 
 CANDIDATE_COUNT = 150
 MIN_RELATIVE_SCORE = 0.25
@@ -62,7 +64,7 @@ def apply_feedback(model: SearchModel, layout: VerseLayout, coverage: FloatArray
     scores: FloatArray = coverage / coverage.max()
     best = find_top_indexes(scores, FEEDBACK_VERSE_COUNT)
     scores += score_similarity(model, best, scores[best] ** FEEDBACK_SHARPNESS)
-    scores *= 1 + LENGTH_WEIGHT * layout.standardized_lengths
+    scores *= 1 + LENGTH_WEIGHT * layout.standardized_lengths + FAMILIAR_WEIGHT * layout.is_familiar
     scores /= scores.max()
     return scores
 

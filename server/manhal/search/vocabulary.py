@@ -1,6 +1,5 @@
 """The terms of one language, and the other spellings of a query's stem."""
 
-
 import numpy as np
 
 from manhal.search.analyzer import Analyzer

@@ -7,7 +7,7 @@ import { Button, ConfirmDialog, Row, useShowToast } from '@/components';
 import { useRecordSignal } from '@/features/activity';
 import { useReportSaveFailure } from '@/hooks/useReportSaveFailure';
 import { useServices } from '@/services';
-import { playSuccessHaptic } from '@/theme';
+import { playSuccessHaptic, spacing } from '@/theme';
 
 import type { ImageContent } from './image/VerseImage';
 import { SavedImagesSheet } from './SavedImagesSheet';
@@ -98,4 +98,4 @@ export function ExportActions({
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: spacing.md } });

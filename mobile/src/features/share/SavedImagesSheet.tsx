@@ -16,6 +16,8 @@ interface SavedImagesSheetProps {
 export function SavedImagesSheet({ uris, aspect, onClose }: SavedImagesSheetProps): ReactElement {
   const { t } = useTranslation();
   const width = uris.length === 1 ? 160 : 88;
+  const describeImage = (index: number): string =>
+    t('share.imageNumber', { current: index + 1, total: uris.length });
 
   return (
     <Sheet isVisible title={t('share.saved')} onClose={onClose} testID="saved-images">
@@ -24,7 +26,8 @@ export function SavedImagesSheet({ uris, aspect, onClose }: SavedImagesSheetProp
           <Image
             key={index}
             source={uri}
-            alt={t('share.imageNumber', { current: index + 1, total: uris.length })}
+            alt={describeImage(index)}
+            accessibilityLabel={describeImage(index)}
             // Another template of the same verse is written to the same file.
             cachePolicy="none"
             style={{ width, height: getScaledHeight(aspect, width), borderRadius: spacing.md }}

@@ -1,5 +1,5 @@
-import { createMemoryAudioPlayer } from '../../../../../dev/testing/mediaServices';
 import { PlaybackController } from './PlaybackController';
+import { createMemoryAudioPlayer } from '../../../../../dev/testing/mediaServices';
 
 const flushPromises = () => new Promise(setImmediate);
 const buildFile = (verseKey, isTestAudio = false) => ({ uri: verseKey, isTestAudio });

@@ -35,7 +35,7 @@ export function VerseDetailScreen(): ReactElement {
       <ScrollView key={verseKey} contentContainerStyle={styles.content}>
         <VerseHero verseKey={verseKey} />
         <Column gap="sm">
-          <ExplainButton verseKey={verseKey} />
+          <ExplainButton verseKey={verseKey} variant="secondary" />
           <AskAboutVerseButton verseKey={verseKey} />
         </Column>
         <RelatedVerses verseKey={verseKey} />

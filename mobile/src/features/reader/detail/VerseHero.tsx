@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText, HeroCard, Row, Tag } from '@/components';
 import { PlayButton } from '@/features/audio';
@@ -14,15 +15,18 @@ import { CopyButton } from './CopyButton';
 
 // A longer verse is hard to follow when centred, and would push its buttons off the screen.
 const MAX_SHORT_VERSE_LENGTH = 220;
+// On a narrower phone, a labelled play button would wrap the row of buttons.
+const MIN_WIDTH_FOR_LABEL = 360;
 
 export function VerseHero({ verseKey }: { verseKey: VerseKey }): ReactElement {
   const { t } = useTranslation();
   const { code } = useLanguage();
+  const hasPlayLabel = useWindowDimensions().width >= MIN_WIDTH_FOR_LABEL;
   const isShort = getArabicText(verseKey).length <= MAX_SHORT_VERSE_LENGTH;
 
   const actions = (
     <Row wrap justify="space-between" style={{ paddingTop: spacing.xs }}>
-      <PlayButton verseKey={verseKey} variant="primary" hasLabel />
+      <PlayButton verseKey={verseKey} variant="primary" hasLabel={hasPlayLabel} />
       <Row>
         <CopyButton verseKey={verseKey} />
         <BookmarkButton verseKey={verseKey} variant="onHero" />

@@ -17,6 +17,8 @@ interface ScreenProps {
   header?: ReactNode;
   /** Fixed below the content and above the keyboard. */
   footer?: ReactNode;
+  /** Fixed at the bottom, across the full width. */
+  bottomBar?: ReactNode;
   /** Set to false for content that is a list: it then gets no scroll view and no margins. */
   isScrollable?: boolean;
   /** The tab bar already covers the bottom safe area. */
@@ -53,6 +55,7 @@ export function Screen({
       ) : (
         <View style={styles.fill}>{props.children}</View>
       )}
+      {props.bottomBar}
       {props.footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <Column gap="sm" style={[styles.footer, { backgroundColor: colors.tabBar }]}>

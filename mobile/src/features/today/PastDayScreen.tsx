@@ -2,6 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Screen, ScreenHeader } from '@/components';
+import { PlayerBar } from '@/features/audio';
 import { useFormatter } from '@/i18n';
 import { useRecord } from '@/storage';
 
@@ -18,6 +19,7 @@ export function PastDayScreen(): ReactElement {
   return (
     <Screen
       header={<ScreenHeader title={entry ? formatDate(entry.date, 'weekdayDayMonth') : ''} />}
+      bottomBar={<PlayerBar />}
       testID="past-day-screen"
     >
       {entry ? <VerseHero entry={entry} /> : <VerseHeroSkeleton />}

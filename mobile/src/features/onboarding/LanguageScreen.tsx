@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, BrandMark, Button, HeroCard, Screen, Section } from '@/components';
+import { RestoreAccountButton } from '@/features/account';
 import { useProfile, useUpdateProfile } from '@/features/profile';
 import { LanguageOptions } from '@/features/questions';
 import { useReportSaveFailure } from '@/hooks/useReportSaveFailure';
@@ -38,6 +39,7 @@ export function LanguageScreen(): ReactElement {
           }
         />
       </Section>
+      <RestoreAccountButton />
     </Screen>
   );
 }

@@ -1,14 +1,13 @@
 import { randomInt } from 'node:crypto';
 
+import { openVerseOverQuota } from '../support/guide';
 import { expect, test } from '../support/test';
-import { setUsage } from '../support/usage';
 
 test('acceptance 9: commentary for an uncached verse at 10 AI calls opens the paywall', async ({
   app,
 }) => {
   // No other test opens this verse, and a refused request caches nothing.
-  await app.launch({ url: '/verse/35:13' });
-  await setUsage(app, 10);
+  await openVerseOverQuota(app, '/verse/35:13');
 
   await app.tap('explain');
 
@@ -20,8 +19,7 @@ test('a commentary that another user generated opens over quota', async ({ app }
   await app.launch({ url });
   await app.tap('explain');
   await app.waitFor('commentary-meaning');
-  await app.launch({ url });
-  await setUsage(app, 10);
+  await openVerseOverQuota(app, url);
 
   await app.tap('explain');
 

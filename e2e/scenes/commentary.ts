@@ -1,5 +1,6 @@
 import type { Switches } from '../../dev/switches';
 import type { AppDriver } from '../support/AppDriver';
+import { openVerseOverQuota } from '../support/guide';
 import type { Scenes } from '../support/scenes';
 
 async function revealPart(
@@ -22,7 +23,7 @@ export const scenes: Scenes = {
   error: (app) => revealPart(app, '94:5', 'error-state', { apiFault: 'generationFailure' }),
   offline: (app) => revealPart(app, '94:5', 'commentary-offline', { isOffline: true }),
   'over-quota': async (app) => {
-    await app.launch({ url: '/verse/94:5', switches: { apiFault: 'quota' } });
+    await openVerseOverQuota(app, '/verse/35:13');
     await app.tap('explain');
     await app.waitFor('paywall-offer');
     await app.page.goBack();

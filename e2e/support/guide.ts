@@ -5,6 +5,7 @@ import type { Topic } from '@/api/generated';
 
 import type { AppDriver, LaunchOptions } from './AppDriver';
 import { ROOT_DIRECTORY } from './environment';
+import { setUsage } from './usage';
 import { encodeEvents } from '../../dev/api/guide';
 
 export function getStarterQuestion(app: AppDriver, topic: Topic): string {
@@ -16,6 +17,15 @@ export async function openNewThread(app: AppDriver, options: LaunchOptions = {})
   await app.launch({ url: '/chat', ...options });
   await app.tap('new-conversation');
   await app.waitFor('thread-introduction');
+}
+
+/** Today's entry loads first, since it would otherwise open the paywall itself. */
+export async function openVerseOverQuota(app: AppDriver, url: string): Promise<void> {
+  await app.launch();
+  await app.waitFor('reflection');
+  await setUsage(app, 10);
+  await app.navigate(url);
+  await app.waitFor('verse-detail-screen');
 }
 
 export async function sendMessage(app: AppDriver, text: string): Promise<void> {

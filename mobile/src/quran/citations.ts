@@ -18,6 +18,8 @@ export function findCitedKeys(text: string): VerseKey[] {
 
 /** Gives generated text the digits of `language`, and keeps its citations in order. */
 export function formatCitations(text: string, language: Language): string {
-  const isolatedText = text.replace(CITATION, (citation) => formatVerseKey(citation, language));
+  const isolatedText = text.replace(CITATION, (citation) =>
+    // The word joiner keeps a range on one line.
+ formatVerseKey(citation.replace(/[-–]/, '$&\u2060'), language));
   return localizeDigits(isolatedText, language);
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 
-import type { Language } from '@/i18n';
+import { isCrisisText } from '@/features/safety';
+import { getTranslator, type Language } from '@/i18n';
 import { countCharacters } from '@/lib/countCharacters';
-import type { VerseKey } from '@/quran';
+import { formatReference, type VerseKey } from '@/quran';
 import type { RecordStore } from '@/storage';
 
 import {
@@ -28,6 +29,12 @@ export function buildTitle(text: string): string {
   if (countCharacters(title) <= MAX_TITLE_LENGTH) return title;
   const start = Array.from(title).slice(0, MAX_TITLE_LENGTH - 1);
   return `${start.join('').replace(/ [^ ]*$/, '')}…`;
+}
+
+function chooseTitle({ text, citedVerseKeys: [verseKey], language }: Message): string {
+  // A title is visible in the list, also to someone who looks over the user's shoulder.
+  if (isCrisisText(text)) return getTranslator(language)('tabs.chat');
+  return buildTitle(verseKey ? formatReference(verseKey, language) : text);
 }
 
 export async function listMessageIds(
@@ -60,7 +67,7 @@ export async function saveQuestion(
     createdAt,
   };
   await store.updateRecord(conversationCollection, conversationId, (current) => ({
-    ...(current ?? { id: conversationId, title: buildTitle(text), createdAt }),
+    ...(current ?? { id: conversationId, title: chooseTitle(message), createdAt }),
     updatedAt: createdAt,
   }));
   await store.putRecord(messageCollection, message.id, message);

@@ -39,7 +39,7 @@ export function CommentaryBody({ verseKey, commentary }: CommentaryBodyProps): R
 
   return (
     <>
-      <MeaningSection commentary={commentary} />
+      <MeaningSection verseKey={verseKey} commentary={commentary} />
       <Section label={t('commentary.context')} accessory={<AiLabel />} testID="commentary-context">
         <Card>
           <Paragraphs text={context} />

@@ -3,11 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { Commentary } from '@/api/generated';
 import { AiLabel, AppText, Button, Card, Notice, Section } from '@/components';
+import { describeEdition } from '@/features/verse';
+import type { VerseKey } from '@/quran';
 
 import { describeSource } from './describeSource';
 import { Paragraphs } from './Paragraphs';
 
-export function MeaningSection({ commentary }: { commentary: Commentary }): ReactElement {
+interface MeaningSectionProps {
+  verseKey: VerseKey;
+  commentary: Commentary;
+}
+
+export function MeaningSection({ verseKey, commentary }: MeaningSectionProps): ReactElement {
   const { t } = useTranslation();
   const [showsEnglishNote, setShowsEnglishNote] = useState(false);
   const { meaning, meaningSource, scope, englishNote } = commentary;
@@ -25,7 +32,8 @@ export function MeaningSection({ commentary }: { commentary: Commentary }): Reac
         <Paragraphs text={meaning} />
         {meaningSource && (
           <AppText variant="caption" color="secondaryText">
-            {describeSource(meaningSource, t)}
+            {/* Al-Muyassar can explain several verses at once, and its credit then names them. */}
+            {meaningSource.id === 'ar/muyassar' ? describeEdition('ar', verseKey) : describeSource(meaningSource, t)}
           </AppText>
         )}
       </Card>

@@ -20,6 +20,7 @@ export function findCitedKeys(text: string): VerseKey[] {
 export function formatCitations(text: string, language: Language): string {
   const isolatedText = text.replace(CITATION, (citation) =>
     // The word joiner keeps a range on one line.
- formatVerseKey(citation.replace(/[-–]/, '$&\u2060'), language));
+    formatVerseKey(citation.replace(/[-–]/, '$&\u2060'), language),
+  );
   return localizeDigits(isolatedText, language);
 }

@@ -33,7 +33,9 @@ export function MeaningSection({ verseKey, commentary }: MeaningSectionProps): R
         {meaningSource && (
           <AppText variant="caption" color="secondaryText">
             {/* Al-Muyassar can explain several verses at once, and its credit then names them. */}
-            {meaningSource.id === 'ar/muyassar' ? describeEdition('ar', verseKey) : describeSource(meaningSource, t)}
+            {meaningSource.id === 'ar/muyassar'
+              ? describeEdition('ar', verseKey)
+              : describeSource(meaningSource, t)}
           </AppText>
         )}
       </Card>

@@ -31,7 +31,9 @@ test('reading commentary counts as the activity of the day', async () => {
   await screen.findByTestId('commentary-meaning');
 
   await waitFor(async () =>
-    expect(await keyValueStore.getAllKeys()).toContain('manhal/guest/record/activeDates/2027-01-15'),
+    expect(await keyValueStore.getAllKeys()).toContain(
+      'manhal/guest/record/activeDates/2027-01-15',
+    ),
   );
 });
 

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Card, Column, EmptyState, ErrorState, SectionLabel, SkeletonLines } from '@/components';
 import { useRecordIds } from '@/storage';
@@ -39,7 +38,7 @@ export function BookmarkList({ header }: { header: ReactElement }): ReactElement
   }
 
   return (
-    <FlashList
+    <FlatList
       data={verseKeys}
       keyExtractor={(verseKey) => verseKey}
       renderItem={({ item }) => (
@@ -56,8 +55,7 @@ export function BookmarkList({ header }: { header: ReactElement }): ReactElement
         </Column>
       }
       ListEmptyComponent={renderEmptyList()}
-      // An undone removal must come back into view, not above it.
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={3}
       contentContainerStyle={styles.content}
       testID="bookmark-list"
     />

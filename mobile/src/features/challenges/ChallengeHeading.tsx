@@ -11,19 +11,22 @@ import { countRemainingDays, isGraceDay } from './rules';
 /** The progress ring, the name and one line of status. Fills a row. */
 export function ChallengeHeading({ challenge }: { challenge: Challenge }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate, formatNumber } = useFormatter();
+  const { joinPhrases, formatDate, formatNumber } = useFormatter();
   const today = useToday();
   const { lengthDays, completedDates, status, endDate } = challenge;
   const completedCount = completedDates.length;
 
   function describeStatus(): string {
     if (status !== 'active') {
-      return `${t(`challenges.status.${status}`)} · ${formatDate(endDate ?? today, 'dayMonthYear')}`;
+      return joinPhrases([
+        t(`challenges.status.${status}`),
+        formatDate(endDate ?? today, 'dayMonthYear'),
+      ]);
     }
     if (isGraceDay(challenge, today)) return t('challenges.graceTitle');
     const dayNumber = completedDates.includes(today) ? completedCount : completedCount + 1;
     const remaining = t('challenges.remaining', { count: countRemainingDays(challenge) });
-    return `${t('challenges.day', { number: dayNumber })} · ${remaining}`;
+    return joinPhrases([t('challenges.day', { number: dayNumber }), remaining]);
   }
 
   return (

@@ -10,7 +10,6 @@ import type { ExportData } from './exportData';
 const RULE = '='.repeat(32);
 
 const joinLines = (lines: (string | null)[]): string => lines.filter(Boolean).join('\n');
-const joinParts = (parts: (string | null)[]): string => parts.filter(Boolean).join(' · ');
 
 /** Returns the readable file, with headings and dates in `language`. Omits empty sections. */
 export function formatAsText(data: ExportData, language: Language, formatter: Formatter): string {
@@ -22,14 +21,14 @@ export function formatAsText(data: ExportData, language: Language, formatter: Fo
 
   function formatEntry({ date, verseKey, promptText, body }: JournalEntry | JournalDraft): string {
     return joinLines([
-      joinParts([formatDate(date), verseKey && formatVerse(verseKey)]),
+      formatter.joinPhrases([formatDate(date), verseKey && formatVerse(verseKey)]),
       promptText && `${t('common.aiWritten')}: ${promptText}`,
       body,
     ]);
   }
 
   function formatChallenge({ lengthDays, startDate, status, completedDates }: Challenge): string {
-    return joinParts([
+    return formatter.joinPhrases([
       t('challenges.name', { count: lengthDays }),
       formatDate(startDate),
       t(`challenges.status.${status}`),
@@ -39,7 +38,10 @@ export function formatAsText(data: ExportData, language: Language, formatter: Fo
 
   function formatMessage({ role, text, citedVerseKeys }: Message): string {
     const author = t(`export.authors.${role}`);
-    return joinLines([`${author}: ${text}`, joinParts(citedVerseKeys.map(formatVerse))]);
+    return joinLines([
+      `${author}: ${text}`,
+      formatter.joinPhrases(citedVerseKeys.map(formatVerse)),
+    ]);
   }
 
   const streakLines = (['current', 'longest'] as const).map(
@@ -47,14 +49,17 @@ export function formatAsText(data: ExportData, language: Language, formatter: Fo
   );
   const sections: [heading: string, paragraphs: string[]][] = [
     [t('journal.title'), data.journal.map(formatEntry)],
-    [joinParts([t('journal.title'), t('journal.draft')]), data.journalDrafts.map(formatEntry)],
+    [
+      formatter.joinPhrases([t('journal.title'), t('journal.draft')]),
+      data.journalDrafts.map(formatEntry),
+    ],
     [t('library.segments.bookmarks'), data.bookmarks.map(({ verseKey }) => formatVerse(verseKey))],
     [t('library.calendar'), [joinLines(streakLines), joinLines(activeDates.map(formatDate))]],
     [t('library.segments.challenges'), challenges.map(formatChallenge)],
     [
       t('export.conversations'),
       data.conversations.flatMap(({ title, createdAt, messages }) => [
-        joinParts([formatInstant(createdAt), title]),
+        formatter.joinPhrases([formatInstant(createdAt), title]),
         ...messages.map(formatMessage),
       ]),
     ],
@@ -63,6 +68,6 @@ export function formatAsText(data: ExportData, language: Language, formatter: Fo
   const paragraphs = sections
     .filter(([, content]) => content.length > 0)
     .flatMap(([heading, content]) => [joinLines([RULE, heading, RULE]), ...content]);
-  const title = joinParts([t('common.appName'), formatInstant(data.exportedAt)]);
+  const title = formatter.joinPhrases([t('common.appName'), formatInstant(data.exportedAt)]);
   return `${[title, ...paragraphs].filter(Boolean).join('\n\n')}\n`;
 }

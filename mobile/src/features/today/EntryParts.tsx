@@ -34,6 +34,7 @@ export function EntryParts({ entry }: { entry: Entry }): ReactElement {
           <JournalPromptCard
             date={entry.date}
             promptText={journalPrompt}
+            language={language}
             verseKey={entry.verseKey}
           />
         </Section>

@@ -42,7 +42,7 @@ export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
         <Touchable
           role="button"
           aria-label={t('today.streak', { days: t('common.dayCount', { count: streak }) })}
-          onPress={() => router.navigate('/library')}
+          onPress={() => router.push('/streak')}
           style={styles.streak}
           testID="streak"
         >

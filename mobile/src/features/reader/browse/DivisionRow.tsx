@@ -60,7 +60,7 @@ export function SurahRow({ number, ayah }: { number: number; ayah?: number }): R
     <DivisionRow
       number={number}
       title={getSurahNames(number, code).name}
-      description={ayah ? t('verseDetail.position', { ayah, total }) : describeSurah(number, t)}
+      description={ayah ? t('verseDetail.position', { ayah, total }) : describeSurah(number, code)}
       // In Arabic and Urdu the title is already the Arabic name.
       arabicName={direction === 'ltr' ? getSurah(number).arabicName : undefined}
       onPress={() => openReader({ surah: number, ayah })}

@@ -67,7 +67,7 @@ function Reader({ initialVerseKey }: { initialVerseKey: VerseKey }): ReactElemen
   const header = (
     <ScreenHeader
       title={getSurahNames(surah, code).name}
-      subtitle={describeSurah(surah, t)}
+      subtitle={describeSurah(surah, code)}
       actions={
         <IconButton
           icon="type"

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText, buildStarPath } from '@/components';
 import { describeEdition } from '@/features/verse';
-import { getTranslator, type Language } from '@/i18n';
+import { getTranslator, LANGUAGES, type Language } from '@/i18n';
 import { formatReference, type VerseKey } from '@/quran';
 
 import type { Template } from '../templates';
@@ -57,7 +57,7 @@ export function ImageCaption({
           style={{ color: template.secondaryColor }}
           {...textProps}
         >
-          {details.join(' · ')}
+          {details.join(LANGUAGES[language].phraseSeparator)}
         </AppText>
       )}
     </View>

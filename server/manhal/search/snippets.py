@@ -1,19 +1,25 @@
 """Cuts the part of a verse that shows why it matched."""
 
 from collections.abc import Container
+from functools import lru_cache
 
 from manhal.search.vocabulary import Vocabulary
 
 MAX_WORD_COUNT = 40
 LEADING_WORD_COUNT = 8
+CACHED_WORD_COUNT = 16_384
 ELLIPSIS = "…"
+
+
+@lru_cache(maxsize=CACHED_WORD_COUNT)
+def find_term_id(verse_word: str, vocabulary: Vocabulary) -> int | None:
+    return vocabulary.term_ids.get(vocabulary.analyzer.get_term(verse_word))
 
 
 def find_matched_words(text: str, vocabulary: Vocabulary, term_ids: Container[int]) -> list[str]:
     """Return the distinct folded words of `text` whose terms are among `term_ids`."""
-    analyzer = vocabulary.analyzer
-    words = dict.fromkeys(analyzer.split_words(text))
-    return [word for word in words if vocabulary.term_ids.get(analyzer.get_term(word)) in term_ids]
+    words = dict.fromkeys(vocabulary.analyzer.split_words(text))
+    return [word for word in words if find_term_id(word, vocabulary) in term_ids]
 
 
 def cut_snippet(text: str, vocabulary: Vocabulary, matched_words: list[str]) -> str:

@@ -8,6 +8,7 @@ from manhal.search.index.model import SearchModel, encode_term_pairs
 from manhal.search.spelling import SpellingIndex
 
 MAX_CANDIDATE_COUNT = 40
+PAIR_HALF_COUNT = 0.5
 MIN_COLLOCATION_VERSE_COUNT = 15
 
 VARIANT_WEIGHT = 0.8
@@ -42,7 +43,8 @@ class Vocabulary:
             key = encode_term_pairs(term_ids[:1], term_ids[1:])[0]
             row = int(np.searchsorted(keys, key))
             if row < len(keys) and keys[row] == key:
-                return get_row(self._model.pair_verses, row)
+                verses, counts = get_row(self._model.pair_verses, row)
+                return verses, counts / (counts + PAIR_HALF_COUNT)
         return np.zeros(0, np.int32), np.zeros(0, np.float32)
 
     def is_collocation(self, word: str, next_word: str) -> bool:
@@ -66,8 +68,7 @@ class Vocabulary:
         weights = spelling**SPELLING_EXPONENT * (spelling > MIN_SPELLING_SIMILARITY)
         own_id = self.term_ids.get(stem)
         if own_id is not None:
-            vectors = self._model.term_vectors
-            cosines = compute_dot_products(vectors[term_ids], vectors[own_id])
+            cosines = self._compare_meanings(own_id, term_ids)
             meaning = np.interp(cosines, MEANING_COSINE_RANGE, (0, 1)) * np.sqrt(spelling)
             frequency = self._model.term_frequencies[own_id]
             weights += (meaning - weights) * frequency / (frequency + RELIABLE_FREQUENCY)
@@ -77,3 +78,10 @@ class Vocabulary:
             if weight > MIN_VARIANT_WEIGHT
         }
         return variants if own_id is None else {**variants, own_id: 1.0}
+
+    def _compare_meanings(self, term_id: int, other_ids: list[int]) -> FloatArray:
+        """Return the cosines between latent term vectors, each the sum of its verses' vectors."""
+        vectors = self._model.term_verses[[term_id, *other_ids]] @ self._model.verse_vectors
+        # A synonym that no verse uses has a zero vector.
+        vectors /= np.maximum(np.linalg.norm(vectors, axis=1, keepdims=True), 1e-9)
+        return compute_dot_products(vectors[1:], vectors[0])

@@ -32,8 +32,8 @@ class SearchModel:
     english_parallel_squared_norms: FloatArray
     # Unit vectors in one latent space for all languages.
     verse_vectors: FloatArray
-    term_vectors: FloatArray
-    # The verses of each pair of adjacent terms; row `i` belongs to the sorted `pair_keys[i]`.
+    # How often each pair of adjacent terms occurs in each verse.
+    # Row `i` belongs to the sorted `pair_keys[i]`.
     pair_keys: IntArray
     pair_verses: csr_array
     # One minus the cost of each Arabic term under each of the sorted `arabic_keys`.

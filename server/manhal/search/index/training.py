@@ -105,7 +105,6 @@ def train_model(corpus: Corpus) -> SearchModel:
         parallel_text_english_terms=english_parallel_texts.T.tocsr(),
         english_parallel_squared_norms=compute_squared_row_norms(english_parallel_texts),
         verse_vectors=verse_vectors,
-        term_vectors=weighting.project_terms(term_verses, verse_vectors),
         pair_keys=pair_keys,
         pair_verses=pair_verses,
         arabic_keys=arabic_keys,

@@ -57,11 +57,6 @@ def train_verse_vectors(term_verses: csr_array) -> FloatArray:
     return np.ascontiguousarray(unit_vectors, np.float32)
 
 
-def project_terms(term_verses: csr_array, verse_vectors: FloatArray) -> FloatArray:
-    vectors: FloatArray = normalize(term_verses @ verse_vectors).astype(np.float16)
-    return vectors
-
-
 def count_term_pairs(sources: list[Tokens]) -> tuple[IntArray, csr_array]:
     """Return the sorted keys of all adjacent term pairs, and a pairs-by-verses matrix."""
     first_ids, second_ids, verse_indexes = map(
@@ -72,4 +67,4 @@ def count_term_pairs(sources: list[Tokens]) -> tuple[IntArray, csr_array]:
         (np.ones(len(rows), np.float32), (rows.astype(np.int32), verse_indexes)),
         shape=(len(keys), len(VERSE_KEYS)),
     )
-    return keys, saturate(counts, half_count=0.5)
+    return keys, counts.minimum(np.iinfo(np.uint8).max).astype(np.uint8)

@@ -20,10 +20,11 @@ class SearchModel:
     # The terms' UTF-8 text, one a line, and the first term id of each language.
     term_text: NDArray[np.uint8]
     language_offsets: IntArray
-    # How strongly each verse expresses each term, from 0 to 1, and its transpose.
+    # How strongly each verse expresses each term, from 0 to 1.
     term_verses: csr_array
-    verse_terms: csr_array
     term_frequencies: FloatArray
+    # The transpose without the curated fields, and its terms' squared norms.
+    verse_terms: csr_array
     term_squared_norms: FloatArray
     term_passages: csr_array
     # Occurrence in the library texts that exist in every language.

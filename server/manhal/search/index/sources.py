@@ -16,6 +16,8 @@ class Field(Enum):
     TEXT = auto()
     TAFSIR = auto()
     NOTE = auto()
+    # Outside English, only pool verses have notes.
+    POOL_NOTE = auto()
     # The names of a verse's topics and situations, and a surah's name on its first verse.
     TAG = auto()
 
@@ -41,7 +43,8 @@ def read_verse_sources(corpus: Corpus, language: Language) -> Iterator[VerseSour
             yield VerseSource(field, corpus.quran.get_edition_verses(edition.id))
     texts = corpus.texts[language]
     if has_file(texts, "verse-notes.json"):
-        yield VerseSource(Field.NOTE, [texts.verse_notes.get(key, "") for key in VERSE_KEYS])
+        field = Field.NOTE if language == Language.EN else Field.POOL_NOTE
+        yield VerseSource(field, [texts.verse_notes.get(key, "") for key in VERSE_KEYS])
     yield VerseSource(Field.TAG, read_tags(corpus, texts))
 
 

@@ -20,6 +20,8 @@ from manhal.search.index.tokens import Tokenizer, Tokens
 from manhal.search.phrases import fold_phrase_texts
 
 STEP_COUNT_AFTER_TOKENIZING = 3
+# These repeat one text in nine languages, which would pass for a strong association.
+CURATED_FIELDS = (Field.POOL_NOTE, Field.TAG)
 
 
 @dataclass(frozen=True)
@@ -75,18 +77,25 @@ def train_model(corpus: Corpus) -> SearchModel:
     def combine_languages(matrices: list[csr_array], half_count: float) -> csr_array:
         return weighting.saturate(content_mask @ sum(matrices[1:], matrices[0]), half_count)
 
-    term_verses = combine_languages(
-        [weighting.weigh_verse_fields(item.verse_sources, len(terms)) for item in languages], 1
-    )
+    def weigh_verses(source_lists: list[list[tuple[Field, Tokens]]]) -> csr_array:
+        matrices = [weighting.weigh_verse_fields(items, len(terms)) for items in source_lists]
+        return combine_languages(matrices, half_count=1)
+
+    term_verses = weigh_verses([item.verse_sources for item in languages])
+    primary_sources = [
+        [source for source in item.verse_sources if source[0] not in CURATED_FIELDS]
+        for item in languages
+    ]
+    primary_term_verses = weigh_verses(primary_sources)
     passages = combine_languages([item.passages.count_terms(len(terms)) for item in languages], 0.5)
     parallel_texts = combine_languages(
         [item.parallel_texts.count_terms(len(terms)) for item in languages], 0.5
     )
     english_parallel_texts = parallel_texts[: len(tokens[Language.EN].term_ids)]
-    verse_vectors = weighting.train_verse_vectors(term_verses)
+    verse_vectors = weighting.train_verse_vectors(primary_term_verses)
     progress.update()
     pair_keys, pair_verses = weighting.count_term_pairs(
-        [text for item in languages for field, text in item.verse_sources if field != Field.TAG]
+        [text for items in primary_sources for _, text in items]
     )
     progress.update()
     arabic_keys, arabic_key_terms = index_arabic_keys(tokens[Language.AR].term_ids)
@@ -97,9 +106,9 @@ def train_model(corpus: Corpus) -> SearchModel:
         term_text=np.frombuffer("\n".join(terms).encode(), np.uint8),
         language_offsets=np.array([0, *accumulate(len(item.term_ids) for item in languages)]),
         term_verses=term_verses,
-        verse_terms=term_verses.T.tocsr(),
+        verse_terms=primary_term_verses.T.tocsr(),
         term_frequencies=term_verses.sum(axis=1),
-        term_squared_norms=compute_squared_row_norms(term_verses),
+        term_squared_norms=compute_squared_row_norms(primary_term_verses),
         term_passages=passages,
         term_parallel_texts=parallel_texts,
         parallel_text_english_terms=english_parallel_texts.T.tocsr(),

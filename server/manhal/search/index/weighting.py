@@ -13,7 +13,13 @@ from manhal.search.index.model import encode_term_pairs
 from manhal.search.index.sources import Field
 from manhal.search.index.tokens import Tokens
 
-FIELD_WEIGHTS = {Field.TEXT: 1.0, Field.TAFSIR: 1.0, Field.NOTE: 0.8, Field.TAG: 0.3}
+FIELD_WEIGHTS = {
+    Field.TEXT: 1.0,
+    Field.TAFSIR: 1.0,
+    Field.NOTE: 0.8,
+    Field.POOL_NOTE: 0.5,
+    Field.TAG: 0.3,
+}
 # BM25's `b`.
 LENGTH_NORMALIZATION = 0.1
 # Below 1, a word that only one of many translators chose still counts.

@@ -50,6 +50,14 @@ export function findMergedRange(verseKey: VerseKey, language: Language): string 
   });
 }
 
+/** Whether the edition's source is known to lack part of the verse. */
+export function isTranslationIncomplete(verseKey: VerseKey, language: Language): boolean {
+  const verseKeys: Partial<
+    Record<Language, VerseKey[]>
+  > = require('@manhal/corpus/content/incomplete-translations.json');
+  return verseKeys[language]?.includes(verseKey) ?? false;
+}
+
 export function getEdition(language: Language): { translator: string; isTafsir: boolean } {
   const edition = manifest.find((row) => row.isDisplayed && row.language === language);
   if (!edition) throw new Error(`The manifest has no displayed edition for language ${language}.`);

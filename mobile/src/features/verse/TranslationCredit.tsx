@@ -2,7 +2,13 @@ import type { ReactElement } from 'react';
 
 import { AppText } from '@/components';
 import { getTranslator, type Language } from '@/i18n';
-import { findMergedRange, formatVerseKey, getEdition, type VerseKey } from '@/quran';
+import {
+  findMergedRange,
+  formatVerseKey,
+  getEdition,
+  isTranslationIncomplete,
+  type VerseKey,
+} from '@/quran';
 import type { TextAlignment } from '@/theme';
 
 /** Returns the credit line of an edition, in the edition's own language. */
@@ -10,6 +16,8 @@ export function describeEdition(language: Language, verseKey?: VerseKey): string
   const t = getTranslator(language);
   const { translator, isTafsir } = getEdition(language);
   const credit = isTafsir ? t('verse.tafsirCredit') : t('verse.translationCredit', { translator });
+  if (verseKey && isTranslationIncomplete(verseKey, language))
+    return t('verse.creditIncomplete', { credit });
   const range = verseKey && findMergedRange(verseKey, language);
   return range
     ? t('verse.creditWithRange', { credit, range: formatVerseKey(range, language) })

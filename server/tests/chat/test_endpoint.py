@@ -55,6 +55,28 @@ async def test_follow_up_continues_the_subject_with_other_verses(ask_guide, corp
     assert set(second.cited_keys).isdisjoint(first.cited_keys)
 
 
+@pytest.mark.parametrize(
+    ("language", "message"),
+    [
+        ("ar", "أخبرني المزيد"),
+        ("tr", "Biraz daha anlat"),
+        ("fr", "Dites-m’en plus"),
+        ("ur", "مزید بتائیں"),
+        ("bn", "আরও বলুন"),
+        ("id", "Ceritakan lagi"),
+        ("ms", "Terangkan lagi"),
+        ("ha", "Ƙara mini bayani"),
+    ],
+)
+async def test_follow_up_is_understood_in_each_language(ask_guide, corpus, language, message):
+    question = corpus.texts[language].topics["patience"].starter_questions[0]
+    first = await ask_guide(question, language=language)
+
+    second = await ask_guide(message, language=language, history=first.build_history(question))
+
+    assert second.cited_keys == ["39:10", "94:5"]
+
+
 async def test_new_subject_leaves_the_earlier_one(ask_guide):
     first = await ask_guide("patience")
 

@@ -55,6 +55,8 @@ export function SegmentedControl<Value extends string | number>(
 const useStyles = createStyles((colors) => ({
   track: {
     flexDirection: 'row',
+    // Large text moves a segment to the next line instead of breaking its label.
+    flexWrap: 'wrap',
     padding: 3,
     borderRadius: radius.hero,
     backgroundColor: colors.band,

@@ -87,7 +87,8 @@ class ChatComposer:
     def _explain_verse(self, verse_key: str) -> str:
         """A story is told by its passage, as is a verse that has no note in this language."""
         note = self._texts.verse_notes.get(verse_key, "")
-        if note and self._retrieval.kind != AnswerKind.STORY:
+        # After a prepared answer, a whole passage's summary would only stray from the question.
+        if self._retrieval.summary or (note and self._retrieval.kind != AnswerKind.STORY):
             return note
         return self._summarize_passage(verse_key) or note
 

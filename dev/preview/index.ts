@@ -6,6 +6,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { createPreviewAudioPlayer } from './audioPlayer';
 import { previewAudioStore } from './audioStore';
+import { installFallbackFonts } from './fallbackFonts';
 import { previewFileSharing } from './fileSharing';
 import { previewNotifications } from './notifications';
 import { previewPhotoLibrary } from './photoLibrary';
@@ -21,6 +22,7 @@ import { trackingStandIn } from '../standIns/tracking';
 /** The services of the browser preview. */
 export function createPreviewServices(apiUrl: string): Services {
   installPreviewStyles();
+  installFallbackFonts();
   installPreviewSystemSettings();
   return {
     appleSignIn: appleSignInStandIn,

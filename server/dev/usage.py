@@ -7,7 +7,7 @@ from fastapi import APIRouter
 from pydantic import Field
 
 from manhal.auth.current_user import CurrentUser
-from manhal.dependencies import RequestSession
+from manhal.dependencies import AppDependencies
 from manhal.http.timezone import ClientTimezone
 from manhal.quota.day import SUBSCRIBER_DAILY_LIMIT
 from manhal.quota.repository import lock_current_day, save_day
@@ -24,8 +24,9 @@ class SetUsageRequest(ApiModel):
 
 @router.post("/usage")
 async def set_usage(
-    request: SetUsageRequest, user: CurrentUser, zone: ClientTimezone, session: RequestSession
+    request: SetUsageRequest, user: CurrentUser, zone: ClientTimezone, dependencies: AppDependencies
 ) -> Usage:
-    day = await lock_current_day(session, user.id, zone, datetime.now(UTC))
-    await save_day(session, user.id, replace(day, ai_calls=request.ai_calls))
-    return await load_usage(session, user.id, zone)
+    async with dependencies.database.begin() as session:
+        day = await lock_current_day(session, user.id, zone, datetime.now(UTC))
+        await save_day(session, user.id, replace(day, ai_calls=request.ai_calls))
+    return await load_usage(dependencies.database, user.id, zone)

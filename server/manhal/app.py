@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import AsyncExitStack, asynccontextmanager
 
@@ -57,6 +58,8 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
             load_pool(dependencies.corpus)
             dependencies.search.warm_up()
             dependencies.chat_retriever.warm_up()
+            # Full garbage collections would otherwise rescan what is loaded and stall requests.
+            gc.freeze()
             yield
 
     app = create_routed_app()
@@ -81,6 +84,8 @@ def create_routed_app() -> FastAPI:
         # The interactive documentation pages load scripts from a third-party host.
         docs_url=None,
         redoc_url=None,
+        # A span holds the request's path, which can reveal what a user reads.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
     )
     for router in ROUTERS:
         app.include_router(router)

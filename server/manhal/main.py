@@ -1,7 +1,5 @@
 """The production entry point: `uvicorn --factory manhal.main:create_production_app`."""
 
-import gc
-
 from fastapi import FastAPI
 
 from manhal.app import create_app
@@ -13,7 +11,4 @@ from manhal.settings import Settings
 def create_production_app() -> FastAPI:
     configure_logging()
     settings = Settings()
-    app = create_app(settings, build_dependencies(settings))
-    # Full garbage collections would otherwise rescan every imported module and stall requests.
-    gc.freeze()
-    return app
+    return create_app(settings, build_dependencies(settings))

@@ -3,7 +3,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.billing.models import Subscription
@@ -19,11 +19,14 @@ NO_ENTITLEMENT = Entitlement(
     state=SubscriptionState.NONE,
 )
 ENDED_STATES = frozenset({SubscriptionState.EXPIRED, SubscriptionState.REVOKED})
+HAS_ACTIVE_SUBSCRIPTION = exists().where(
+    Subscription.user_id == bindparam("user_id"), Subscription.access_ends_at > bindparam("now")
+)
+SUBSCRIBER_QUERY = select(HAS_ACTIVE_SUBSCRIPTION)
 
 
 async def has_active_subscription(session: AsyncSession, user_id: UUID, now: datetime) -> bool:
-    query = exists().where(Subscription.user_id == user_id, Subscription.access_ends_at > now)
-    return bool(await session.scalar(select(query)))
+    return bool(await session.scalar(SUBSCRIBER_QUERY, {"user_id": user_id, "now": now}))
 
 
 async def load_entitlement(session: AsyncSession, user_id: UUID) -> Entitlement:

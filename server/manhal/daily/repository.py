@@ -1,11 +1,11 @@
 """Queries on daily entries. Each reads a bounded range of the primary key."""
 
+from collections.abc import Sequence
 from dataclasses import asdict, dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, select, update
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import ColumnElement, and_, delete, exists, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.corpus.identifiers import Language, Topic
@@ -13,9 +13,16 @@ from manhal.daily.models import DailyGeneration, DailySelection
 from manhal.daily.schemas import DailyStatus, SelectionReasonKind
 from manhal.daily.selection.history import NO_REPEAT_DAYS, ShownVerse
 from manhal.daily.selection.select import PLAN_DAYS, Selection
+from manhal.daily.statements import (
+    ENTRY_QUERY,
+    GENERATIONS,
+    HISTORY_QUERY,
+    RECENT_TEXTS_QUERY,
+    SELECTIONS,
+    START_LEASE_STATEMENT,
+)
+from manhal.database.engine import AnyRow, Database
 from manhal.generation.daily_text import DailyText
-
-RECENT_TEXT_COUNT = 40
 
 
 @dataclass(frozen=True)
@@ -51,33 +58,32 @@ def match_lease(key: EntryKey, lease_expires_at: datetime) -> ColumnElement[bool
     )
 
 
+async def fetch_entry(database: Database, key: EntryKey) -> StoredEntry | None:
+    return _build_stored_entry(await database.fetch_rows(ENTRY_QUERY, vars(key)))
+
+
 async def load_entry(session: AsyncSession, key: EntryKey) -> StoredEntry | None:
-    query = (
-        select(DailySelection, DailyGeneration)
-        .outerjoin(DailyGeneration, match_generation(key))
-        .where(match_selection(key))
+    return _build_stored_entry((await session.execute(ENTRY_QUERY, vars(key))).all())
+
+
+def _build_stored_entry(rows: Sequence[AnyRow]) -> StoredEntry | None:
+    if not rows:
+        return None
+    values = rows[0]._mapping
+    selection = {column.name: values[column] for column in SELECTIONS.c}
+    generation = {column.name: values[column] for column in GENERATIONS.c}
+    return StoredEntry(
+        DailySelection(**selection), DailyGeneration(**generation) if generation["status"] else None
     )
-    row = (await session.execute(query)).first()
-    return StoredEntry(*row) if row else None
 
 
 async def load_history(session: AsyncSession, key: EntryKey) -> list[ShownVerse]:
-    first_date = key.date - timedelta(days=NO_REPEAT_DAYS)
-    last_date = key.date + timedelta(days=NO_REPEAT_DAYS + PLAN_DAYS)
-    rows = await session.execute(
-        select(
-            DailySelection.date,
-            DailySelection.verse_key,
-            DailySelection.reason,
-            DailySelection.related_verse_key,
-            DailySelection.quranic_dua_id,
-        )
-        .where(
-            DailySelection.user_id == key.user_id,
-            DailySelection.date.between(first_date, last_date),
-        )
-        .order_by(DailySelection.date)
-    )
+    parameters = {
+        "user_id": key.user_id,
+        "first_date": key.date - timedelta(days=NO_REPEAT_DAYS),
+        "last_date": key.date + timedelta(days=NO_REPEAT_DAYS + PLAN_DAYS),
+    }
+    rows = await session.execute(HISTORY_QUERY, parameters)
     return [
         ShownVerse(
             date=day,
@@ -92,22 +98,7 @@ async def load_history(session: AsyncSession, key: EntryKey) -> list[ShownVerse]
 
 
 async def load_recent_texts(session: AsyncSession, key: EntryKey) -> list[DailyText]:
-    rows = await session.execute(
-        select(
-            DailyGeneration.reflection,
-            DailyGeneration.journal_prompt,
-            DailyGeneration.practice,
-            DailyGeneration.dua,
-        )
-        .where(
-            DailyGeneration.user_id == key.user_id,
-            DailyGeneration.date < key.date,
-            DailyGeneration.language == key.language,
-            DailyGeneration.status == DailyStatus.READY,
-        )
-        .order_by(DailyGeneration.date.desc())
-        .limit(RECENT_TEXT_COUNT)
-    )
+    rows = await session.execute(RECENT_TEXTS_QUERY, vars(key))
     return [DailyText(**row) for row in rows.mappings()]
 
 
@@ -129,12 +120,7 @@ async def insert_selection(
 
 
 async def start_lease(session: AsyncSession, key: EntryKey, expires_at: datetime) -> None:
-    lease = {"status": DailyStatus.PENDING, "lease_expires_at": expires_at}
-    await session.execute(
-        insert(DailyGeneration)
-        .values(**asdict(key), **lease)
-        .on_conflict_do_update(index_elements=list(asdict(key)), set_=lease)
-    )
+    await session.execute(START_LEASE_STATEMENT, {**vars(key), "lease_expires_at": expires_at})
 
 
 async def finish_lease(

@@ -6,7 +6,7 @@ from zoneinfo import ZoneInfo
 
 import structlog
 
-from manhal.auth.models import User
+from manhal.auth.service import AuthenticatedUser
 from manhal.corpus.schemas import Situation
 from manhal.daily import repository
 from manhal.daily.entries import build_daily_context, build_entry, read_text
@@ -44,7 +44,7 @@ class DailyEntryService:
     dependencies: Dependencies
     generation_timeout_seconds: float
     uses_pregeneration: bool
-    user: User
+    user: AuthenticatedUser
     zone: ZoneInfo
     request: DailyRequest
 
@@ -85,8 +85,7 @@ class DailyEntryService:
     async def _load_entry_when_not_leased(self) -> StoredEntry | None:
         poll_seconds = FIRST_POLL_SECONDS
         while True:
-            async with self.dependencies.database.read() as session:
-                stored = await repository.load_entry(session, self._key)
+            stored = await repository.fetch_entry(self.dependencies.database, self._key)
             if stored is None or not is_leased(stored.generation):
                 return stored
             await asyncio.sleep(poll_seconds)

@@ -1,5 +1,6 @@
 import math
 import time
+from functools import cache
 from typing import cast
 
 import structlog
@@ -12,6 +13,7 @@ from limits.storage import storage_from_string
 from manhal.errors import ApiError, ErrorCode
 
 logger = structlog.get_logger()
+parse_rate = cache(parse)
 
 
 class RateLimitedError(ApiError):
@@ -28,7 +30,7 @@ class RateLimiter:
 
     async def count_request(self, rate: str, scope: str, client_key: str) -> None:
         """Count one request, and raise `RateLimitedError` above `rate` (such as `60/hour`)."""
-        limit = parse(rate)
+        limit = parse_rate(rate)
         try:
             if await self._windows.hit(limit, scope, client_key):
                 return

@@ -29,7 +29,7 @@ async def pregenerate_text(job_context: JobContext, user_id: UUID) -> None:
 
 async def _build_planned_context(dependencies: Dependencies, user_id: UUID) -> DailyContext | None:
     """Nothing is selected for good: the morning's request can still choose another verse."""
-    async with dependencies.database.read() as session:
+    async with dependencies.database.begin() as session:
         user = await session.get(User, user_id)
         request = await load_planned_request(session, user_id)
         if user is None or request is None:

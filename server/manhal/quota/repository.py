@@ -3,26 +3,55 @@ from datetime import UTC, datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from manhal.billing.entitlement import HAS_ACTIVE_SUBSCRIPTION
+from manhal.database.engine import AnyRow
 from manhal.quota.day import QuotaDay, advance_day, start_day
 from manhal.quota.models import QuotaReservation, QuotaUsage
 from manhal.realtime.events import EventType, publish_event
 
+# Built once, because building a statement takes longer than running it.
+DAY_QUERY = select(QuotaUsage.ai_calls, QuotaUsage.resets_at, QuotaUsage.timezone).where(
+    QuotaUsage.user_id == bindparam("user_id")
+)
+USAGE_QUERY = DAY_QUERY.add_columns(HAS_ACTIVE_SUBSCRIPTION.label("is_subscriber"))
+LOCK_DAY_QUERY = DAY_QUERY.with_for_update()
+SAVE_DAY_STATEMENT = (
+    update(QuotaUsage)
+    .where(QuotaUsage.user_id == bindparam("owner_id"))
+    .execution_options(dml_strategy="core_only")
+)
+RESERVATION_COUNT_QUERY = select(func.count()).where(
+    QuotaReservation.user_id == bindparam("user_id"), QuotaReservation.expires_at > bindparam("now")
+)
+UNLOCKED_RESERVATION_QUERY = (
+    select(QuotaReservation.id)
+    .where(QuotaReservation.id == bindparam("reservation_id"))
+    .with_for_update(skip_locked=True)
+)
+DELETE_RESERVATION_STATEMENT = (
+    delete(QuotaReservation)
+    .where(QuotaReservation.id.in_(UNLOCKED_RESERVATION_QUERY))
+    .returning(QuotaReservation.id)
+    .execution_options(dml_strategy="core_only")
+)
 
-async def load_day(session: AsyncSession, user_id: UUID, *, lock: bool) -> QuotaDay | None:
-    query = select(QuotaUsage.ai_calls, QuotaUsage.resets_at, QuotaUsage.timezone).where(
-        QuotaUsage.user_id == user_id
-    )
-    row = (await session.execute(query.with_for_update() if lock else query)).one_or_none()
-    return QuotaDay(row.ai_calls, row.resets_at.astimezone(UTC), row.timezone) if row else None
+
+def read_day(row: AnyRow) -> QuotaDay:
+    return QuotaDay(row.ai_calls, row.resets_at.astimezone(UTC), row.timezone)
+
+
+async def lock_stored_day(session: AsyncSession, user_id: UUID) -> QuotaDay | None:
+    row = (await session.execute(LOCK_DAY_QUERY, {"user_id": user_id})).one_or_none()
+    return read_day(row) if row else None
 
 
 async def lock_day(session: AsyncSession, user_id: UUID, initial_day: QuotaDay) -> QuotaDay:
     """Lock and return the user's stored day, which is `initial_day` if there was none."""
-    while (day := await load_day(session, user_id, lock=True)) is None:
+    while (day := await lock_stored_day(session, user_id)) is None:
         statement = insert(QuotaUsage).values(user_id=user_id, **asdict(initial_day))
         await session.execute(statement.on_conflict_do_nothing())
     return day
@@ -42,26 +71,19 @@ async def lock_current_day(
 
 async def save_day(session: AsyncSession, user_id: UUID, day: QuotaDay) -> None:
     """Every change of a user's usage passes through here. The caller holds the row lock."""
-    await session.execute(update(QuotaUsage).filter_by(user_id=user_id).values(**asdict(day)))
+    await session.execute(SAVE_DAY_STATEMENT, {"owner_id": user_id, **asdict(day)})
     await publish_event(session, user_id, EventType.USAGE)
 
 
 async def count_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> int:
-    query = select(func.count()).where(
-        QuotaReservation.user_id == user_id, QuotaReservation.expires_at > now
-    )
-    return (await session.execute(query)).scalar_one()
+    result = await session.execute(RESERVATION_COUNT_QUERY, {"user_id": user_id, "now": now})
+    return result.scalar_one()
 
 
 async def delete_reservation(session: AsyncSession, reservation_id: UUID) -> bool:
     """Return whether this call deleted it. A row locked by a confirmation is skipped."""
-    unlocked_id = (
-        select(QuotaReservation.id)
-        .where(QuotaReservation.id == reservation_id)
-        .with_for_update(skip_locked=True)
-    )
-    statement = delete(QuotaReservation).where(QuotaReservation.id.in_(unlocked_id))
-    return await session.scalar(statement.returning(QuotaReservation.id)) is not None
+    parameters = {"reservation_id": reservation_id}
+    return await session.scalar(DELETE_RESERVATION_STATEMENT, parameters) is not None
 
 
 async def _delete_expired_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> None:

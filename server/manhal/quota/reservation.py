@@ -17,17 +17,21 @@ from zoneinfo import ZoneInfo
 
 import anyio
 import structlog
+from sqlalchemy import event
 from sqlalchemy.exc import SQLAlchemyError
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import Session
 
+from manhal.billing.entitlement import has_active_subscription
 from manhal.database.engine import Database
+from manhal.quota.day import FREE_DAILY_LIMIT
 from manhal.quota.errors import QuotaExceededError
 from manhal.quota.models import QuotaReservation
 from manhal.quota.repository import (
     count_reservations,
     delete_reservation,
-    load_day,
     lock_current_day,
+    lock_stored_day,
     save_day,
 )
 from manhal.quota.service import describe_usage
@@ -54,13 +58,16 @@ class Reservation:
         with anyio.CancelScope(shield=True):
             async with self._database.begin() as session:
                 await self.confirm_in_transaction(session)
-            self._is_settled = True
 
     async def confirm_in_transaction(self, session: AsyncSession) -> None:
         """Charge the call only if `session` commits, such as together with the saved result."""
-        day = await load_day(session, self._user_id, lock=True)
+        day = await lock_stored_day(session, self._user_id)
         if day is not None and await delete_reservation(session, self._id):
             await save_day(session, self._user_id, replace(day, ai_calls=day.ai_calls + 1))
+        event.listen(session.sync_session, "after_commit", self._mark_settled)
+
+    def _mark_settled(self, _session: Session) -> None:
+        self._is_settled = True
 
     async def release(self) -> None:
         if self._is_settled:
@@ -86,9 +93,12 @@ async def reserve_ai_call(database: Database, user_id: UUID, zone: ZoneInfo) -> 
     now = datetime.now(UTC)
     async with database.begin() as session:
         day = await lock_current_day(session, user_id, zone, now)
-        usage = await describe_usage(session, user_id, day, now)
-        if day.ai_calls + await count_reservations(session, user_id, now) >= usage.daily_limit:
-            raise QuotaExceededError(usage)
+        used_count = day.ai_calls + await count_reservations(session, user_id, now)
+        # Below the free limit, a subscription makes no difference.
+        if used_count >= FREE_DAILY_LIMIT:
+            usage = describe_usage(day, await has_active_subscription(session, user_id, now))
+            if used_count >= usage.daily_limit:
+                raise QuotaExceededError(usage)
         row = QuotaReservation(user_id=user_id, expires_at=now + RESERVATION_LIFETIME)
         session.add(row)
     return Reservation(database, user_id, row.id)

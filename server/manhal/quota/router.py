@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from manhal.auth.current_user import CurrentUser
-from manhal.dependencies import RequestSession
+from manhal.dependencies import AppDependencies
 from manhal.http.timezone import ClientTimezone
 from manhal.quota.schemas import Usage
 from manhal.quota.service import load_usage
@@ -10,6 +10,8 @@ router = APIRouter(tags=["quota"])
 
 
 @router.get("/usage")
-async def get_usage(user: CurrentUser, zone: ClientTimezone, session: RequestSession) -> Usage:
+async def get_usage(
+    user: CurrentUser, zone: ClientTimezone, dependencies: AppDependencies
+) -> Usage:
     """Return the AI calls charged in the current quota day, and the limit."""
-    return await load_usage(session, user.id, zone)
+    return await load_usage(dependencies.database, user.id, zone)

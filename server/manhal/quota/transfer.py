@@ -8,12 +8,12 @@ from zoneinfo import ZoneInfo
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.quota.day import QuotaDay, advance_day, merge_days
-from manhal.quota.repository import count_reservations, load_day, lock_day, save_day
+from manhal.quota.repository import count_reservations, lock_day, lock_stored_day, save_day
 
 
 async def export_day(session: AsyncSession, user_id: UUID, now: datetime) -> QuotaDay | None:
     """Lock and return the user's day, with calls in progress counted as used."""
-    day = await load_day(session, user_id, lock=True)
+    day = await lock_stored_day(session, user_id)
     if day is None:
         return None
     return replace(day, ai_calls=day.ai_calls + await count_reservations(session, user_id, now))

@@ -9,8 +9,7 @@ from pydantic import Field, ValidationError
 from sqlalchemy.exc import SQLAlchemyError
 
 from manhal.auth.errors import UnauthorizedError
-from manhal.auth.models import User
-from manhal.auth.service import authenticate_token
+from manhal.auth.service import AuthenticatedUser, authenticate_token
 from manhal.dependencies import Dependencies
 from manhal.errors import ErrorCode
 from manhal.http.rate_limiter import RateLimitedError
@@ -57,7 +56,7 @@ async def serve_socket(socket: WebSocket, settings: Settings, dependencies: Depe
 
 async def _authenticate_socket(
     socket: WebSocket, settings: Settings, dependencies: Dependencies
-) -> User:
+) -> AuthenticatedUser:
     try:
         frame = await asyncio.wait_for(socket.receive(), AUTHENTICATION_TIMEOUT_SECONDS)
         message = AuthenticationMessage.model_validate_json(frame.get("text") or "")

@@ -3,12 +3,13 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.schemas import ApiModel
 
 CHANNEL = "user_events"
+NOTIFY_QUERY = select(func.pg_notify(CHANNEL, bindparam("payload")))
 
 
 class EventType(StrEnum):
@@ -29,4 +30,4 @@ async def publish_event(
 ) -> None:
     """PostgreSQL delivers the event to every server process when `session` commits."""
     event = Event(type=event_type, revision=revision).model_dump_json(exclude_none=True)
-    await session.execute(select(func.pg_notify(CHANNEL, f"{user_id} {event}")))
+    await session.execute(NOTIFY_QUERY, {"payload": f"{user_id} {event}"})

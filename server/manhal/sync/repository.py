@@ -1,4 +1,4 @@
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from uuid import UUID
 
@@ -6,6 +6,7 @@ from pydantic_core import to_json
 from sqlalchemy import bindparam, func, select, text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from manhal.database.engine import AnyRow, Database
 from manhal.sync.models import SyncRecord
 from manhal.sync.versions import Version
 
@@ -54,14 +55,22 @@ class Page:
     has_more: bool
 
 
-async def load_page(
-    session: AsyncSession, user_id: UUID, cursor: int, last_revision: int = MAX_REVISION
-) -> Page:
+async def fetch_page(database: Database, user_id: UUID, cursor: int) -> Page:
+    """Return the first versions after `cursor`, outside a transaction."""
+    parameters = {"user_id": user_id, "cursor": cursor, "last_revision": MAX_REVISION}
+    return _build_page(await database.fetch_rows(PAGE_QUERY, parameters))
+
+
+async def load_page(session: AsyncSession, user_id: UUID, cursor: int, last_revision: int) -> Page:
     """Return the first versions with `cursor < revision <= last_revision`."""
     parameters = {"user_id": user_id, "cursor": cursor, "last_revision": last_revision}
+    return _build_page(await session.execute(PAGE_QUERY, parameters))
+
+
+def _build_page(rows: Iterable[AnyRow]) -> Page:
     versions: list[Version] = []
     byte_count = 0
-    for row in await session.execute(PAGE_QUERY, parameters):
+    for row in rows:
         if len(versions) == PAGE_RECORD_COUNT or byte_count >= PAGE_BYTES:
             return Page(versions, has_more=True)
         versions.append(Version(*row))

@@ -2,8 +2,7 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from manhal.auth.models import User
-from manhal.auth.service import lock_user
+from manhal.auth.service import AuthenticatedUser, lock_user
 from manhal.database.engine import Database
 from manhal.errors import ApiError, ErrorCode
 from manhal.realtime.events import EventType, publish_event
@@ -19,18 +18,21 @@ class SignInRequiredError(ApiError):
     code = ErrorCode.SIGN_IN_REQUIRED
 
 
-async def exchange_changes(database: Database, user: User, request: SyncRequest) -> SyncResponse:
+async def exchange_changes(
+    database: Database, user: AuthenticatedUser, request: SyncRequest
+) -> SyncResponse:
     if user.auth_provider == "guest":
         raise SignInRequiredError("A guest's records stay on the phone.")
     if request.changes:
         async with database.begin() as session:
             return await _write_and_read(session, user, request)
-    async with database.read() as session:
-        page = await repository.load_page(session, user.id, request.cursor)
+    page = await repository.fetch_page(database, user.id, request.cursor)
     return _build_response(page, _get_page_cursor(page, request.cursor), [])
 
 
-async def _write_and_read(session: AsyncSession, user: User, request: SyncRequest) -> SyncResponse:
+async def _write_and_read(
+    session: AsyncSession, user: AuthenticatedUser, request: SyncRequest
+) -> SyncResponse:
     # Revisions then commit in order, so a cursor never passes one that is yet to appear.
     await lock_user(session, user.id)
     previous_revision = await repository.load_latest_revision(session, user.id)

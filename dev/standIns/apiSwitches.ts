@@ -10,7 +10,7 @@ const ONE_HOUR_MS = 3_600_000;
 
 function waitForAbort(signal: AbortSignal | null | undefined): Promise<never> {
   return new Promise((_resolve, reject) => {
-    signal?.addEventListener('abort', () => reject(signal.reason));
+    signal?.addEventListener('abort', () => reject(new Error('The request was aborted.')));
   });
 }
 

@@ -41,20 +41,24 @@ export async function buildSessionHeaders(): Promise<Record<string, string>> {
   };
 }
 
-const client = create({ adapter: 'fetch', timeout: REQUEST_TIMEOUT_MS });
+const client = create({ adapter: 'fetch' });
 
 /** Sends every generated request. Rejects with `ApiError`. */
 export async function sendRequest<Result>(
   config: AxiosRequestConfig,
-  { isAnonymous = false, ...options }: RequestOptions = {},
+  { isAnonymous = false, timeout = REQUEST_TIMEOUT_MS, ...options }: RequestOptions = {},
 ): Promise<Result> {
   const { http, handleUnauthorized } = getConnection();
   const sessionHeaders = isAnonymous ? {} : await buildSessionHeaders();
+  // axios recognizes its own timeout by `AbortSignal.reason`, which React Native lacks.
+  let hasTimedOut = false;
+  const timer = setTimeout(() => (hasTimedOut = true), timeout);
   try {
     const response = await client.request<Result>({
       ...config,
       ...options,
       baseURL: http.baseUrl,
+      timeout,
       headers: { ...sessionHeaders, ...config.headers, ...options.headers },
       // A null Request makes axios call fetch(url, init) and leave the body untouched.
       env: {
@@ -63,12 +67,19 @@ export async function sendRequest<Result>(
         Response: null,
       } as unknown as AxiosRequestConfig['env'],
     });
+    // Android resolves an interrupted body with the bytes so far, and axios returns them as text.
+    if (response.status === 200 && typeof response.data === 'string') {
+      throw new ApiError('unreachable', `The response body of ${config.url} is not complete JSON.`);
+    }
     return response.data;
   } catch (error) {
+    if (hasTimedOut) throw new ApiError('timeout', `${config.url} took more than ${timeout} ms.`);
     if (!isAxiosError(error)) throw error;
     const apiError = ApiError.fromAxiosError(error);
     if (apiError.status === 401 && !isAnonymous) handleUnauthorized(apiError);
     throw apiError;
+  } finally {
+    clearTimeout(timer);
   }
 }
 

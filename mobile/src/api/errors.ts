@@ -1,4 +1,4 @@
-import { AxiosError } from 'axios';
+import type { AxiosError } from 'axios';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
@@ -29,8 +29,7 @@ export class ApiError extends Error {
 
   static fromAxiosError(error: AxiosError): ApiError {
     if (error.response) return ApiError.fromResponse(error.response.status, error.response.data);
-    const isTimeout = error.code === AxiosError.ETIMEDOUT || error.code === AxiosError.ECONNABORTED;
-    return new ApiError(isTimeout ? 'timeout' : 'unreachable', error.message);
+    return new ApiError('unreachable', error.message);
   }
 }
 

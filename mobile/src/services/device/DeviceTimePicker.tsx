@@ -24,6 +24,8 @@ export function DeviceTimePicker(props: TimePickerProps): ReactElement {
       locale={code}
       is24Hour={uses24HourClock}
       isDarkModeEnabled={scheme === 'dark'}
+      // Without it the wheel follows the phone's appearance, and can be black on a dark panel.
+      themeVariant={scheme}
       confirmTextIOS={t('common.done')}
       cancelTextIOS={t('common.cancel')}
       positiveButton={{ label: t('common.done') }}

@@ -23,6 +23,12 @@ test('Urdu text starts at the right in Nastaliq', () => {
   });
 });
 
+test('Nastaliq gets room for tall letters without moving its neighbours', () => {
+  renderIn('ur', <AppText>کھینچ</AppText>);
+
+  expect(screen.getByText('کھینچ')).toHaveStyle({ paddingTop: 12, marginTop: -12 });
+});
+
 test('English text stays left-to-right under an Urdu interface', () => {
   renderIn('ur', <AppText language="en">Peace</AppText>);
 

@@ -6,6 +6,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -27,6 +28,7 @@ export function Notice({
   testID,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(isError ? message : undefined);
   return (
     <Column role={isError ? 'alert' : undefined} style={styles.notice} testID={testID}>
       <Row gap="md">

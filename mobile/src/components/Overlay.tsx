@@ -8,6 +8,7 @@ import { useServices } from '@/services';
 import { spacing, useTheme } from '@/theme';
 
 import { useRegisterOverlay } from './openOverlays';
+import { ToastOutlet } from './Toast';
 import { Touchable } from './Touchable';
 
 interface OverlayProps {
@@ -63,6 +64,7 @@ export function Overlay({
           />
           {children}
         </KeyboardAvoidingView>
+        {isVisible && <ToastOutlet />}
       </DirectionRoot>
     </Modal>
   );

@@ -23,6 +23,8 @@ export function ProgressBar({ progress, label }: ProgressBarProps): ReactElement
       accessible
       role="progressbar"
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
       aria-valuenow={percent}
       style={styles.track}
     >

@@ -37,6 +37,8 @@ export function ProgressRing({
       accessible
       role="progressbar"
       aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
       aria-valuenow={Math.round(progress * 100)}
       style={[styles.ring, { width: size, height: size }]}
     >

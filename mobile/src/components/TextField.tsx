@@ -9,6 +9,7 @@ import { createStyles, getFontStyle, radius, spacing, useTheme } from '@/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './layout';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   /** Read by screen readers. */
@@ -47,6 +48,9 @@ export function TextField(props: TextFieldProps): ReactElement {
   const characterCount = countCharacters(props.value);
   const excessCount = characterCount - (characterLimit ?? Infinity);
   const message = excessCount > 0 ? t('common.tooLong', { count: excessCount }) : error;
+  useAnnouncement(message);
+  // iOS puts all of a TextInput's extra line height above the text, so one line gets none.
+  const { fontFamily, fontSize, lineHeight } = getFontStyle('body', language);
 
   return (
     <Column gap="xs">
@@ -68,10 +72,10 @@ export function TextField(props: TextFieldProps): ReactElement {
           }}
           style={[
             styles.input,
-            getFontStyle('body', language),
+            { fontFamily, fontSize },
             // Unlike Text, TextInput takes a physical side, so its own direction stays ltr.
             { direction: 'ltr', textAlign: language.direction === 'rtl' ? 'right' : 'left' },
-            props.multiline && styles.multiline,
+            props.multiline && [styles.multiline, { lineHeight }],
             style,
           ]}
           {...inputProps}

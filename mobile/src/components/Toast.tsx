@@ -1,5 +1,6 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { createStyles, durations, radius, SCREEN_MARGIN, shadows, spacing } from
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { useIsOverlayOpen } from './openOverlays';
 
 const TOAST_DURATION_MS = 5000;
 // Clears the tab bar and a screen's footer.
@@ -21,10 +23,43 @@ interface Toast {
 const [ShowToastProvider, useShowToast] = createRequiredContext<(toast: Toast) => void>('toast');
 export { useShowToast };
 
-export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
+const VisibleToastContext = createContext<{ toast: Toast; hideToast(): void } | null>(null);
+
+/** Draws the current toast. A Modal covers the app's root, so each overlay has its own outlet. */
+export function ToastOutlet(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const visibleToast = use(VisibleToastContext);
+  if (!visibleToast) return null;
+  const { toast, hideToast } = visibleToast;
+
+  function runAction(): void {
+    toast.action?.onPress();
+    hideToast();
+  }
+
+  return (
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[
+        styles.position,
+        { bottom: insets.bottom + BOTTOM_OFFSET },
+        !toast.action && styles.passive,
+      ]}
+    >
+      <Animated.View entering={FadeIn.duration(durations.fast)} style={styles.toast} testID="toast">
+        <AppText variant="small" color="onAccent" style={styles.message}>
+          {toast.message}
+        </AppText>
+        {toast.action && <Button isCompact label={toast.action.label} onPress={runAction} />}
+      </Animated.View>
+    </KeyboardStickyView>
+  );
+}
+
+export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toast, setToast] = useState<Toast | null>(null);
+  const isOverlayOpen = useIsOverlayOpen();
 
   useEffect(() => {
     if (!toast) return;
@@ -33,46 +68,27 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
     return () => clearTimeout(timer);
   }, [toast]);
 
-  function runAction(): void {
-    toast?.action?.onPress();
-    setToast(null);
-  }
-
   return (
     <ShowToastProvider value={setToast}>
-      {children}
-      {toast && (
-        <Animated.View
-          entering={FadeIn.duration(durations.fast)}
-          style={[
-            styles.toast,
-            { bottom: insets.bottom + BOTTOM_OFFSET },
-            !toast.action && styles.passive,
-          ]}
-          testID="toast"
-        >
-          <AppText variant="small" color="onAccent" style={styles.message}>
-            {toast.message}
-          </AppText>
-          {toast.action && <Button isCompact label={toast.action.label} onPress={runAction} />}
-        </Animated.View>
-      )}
+      <VisibleToastContext value={toast && { toast, hideToast: () => setToast(null) }}>
+        {children}
+        {!isOverlayOpen && <ToastOutlet />}
+      </VisibleToastContext>
     </ShowToastProvider>
   );
 }
 
 const useStyles = createStyles((colors) => ({
+  position: { position: 'absolute', start: SCREEN_MARGIN, end: SCREEN_MARGIN },
   toast: {
-    position: 'absolute',
-    start: SCREEN_MARGIN,
-    end: SCREEN_MARGIN,
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 52,
+    paddingVertical: spacing.xs,
     borderRadius: radius.option,
     backgroundColor: colors.accent,
     boxShadow: shadows.raised,
   },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  message: { flex: 1, paddingHorizontal: spacing.lg },
 }));

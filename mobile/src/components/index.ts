@@ -34,3 +34,4 @@ export { Tag } from './Tag';
 export { TextField } from './TextField';
 export { ToastProvider, useShowToast } from './Toast';
 export { Touchable } from './Touchable';
+export { useAnnouncement } from './useAnnouncement';

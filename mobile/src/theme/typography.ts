@@ -7,10 +7,23 @@ import type { textFontAssets } from './fontAssets';
 type FontFamily = keyof typeof textFontAssets;
 type Weight = 'regular' | 'semibold' | 'bold';
 
+/** How far glyphs reach above and below their line, as multiples of the font size. */
+type Overhang = readonly [top: number, bottom: number];
+
+const QURAN_OVERHANG: Overhang = [0.25, 0.55];
+
+/** iOS and Android clip a Text to its box. This enlarges the box and leaves the layout as it is. */
+function getOverhangStyle([top, bottom]: Overhang, fontSize: number): TextStyle {
+  const paddingTop = Math.ceil(top * fontSize);
+  const paddingBottom = Math.ceil(bottom * fontSize);
+  return { paddingTop, paddingBottom, marginTop: -paddingTop, marginBottom: -paddingBottom };
+}
+
 interface ScriptTypography extends Record<Weight, FontFamily> {
   sizeRatio: number;
-  /** The smallest line height, as a multiple of the font size, that clips no mark. */
+  /** The smallest line height, as a multiple of the font size, that keeps lines apart. */
   minLineHeight: number;
+  overhang?: Overhang;
 }
 
 const SCRIPT_TYPOGRAPHY: Record<Script, ScriptTypography> = {
@@ -27,6 +40,7 @@ const SCRIPT_TYPOGRAPHY: Record<Script, ScriptTypography> = {
     bold: 'NotoNaskhArabic_700Bold',
     sizeRatio: 1.08,
     minLineHeight: 1.72,
+    overhang: [0.1, 0],
   },
   nastaliq: {
     regular: 'NotoNastaliqUrdu_400Regular',
@@ -34,6 +48,7 @@ const SCRIPT_TYPOGRAPHY: Record<Script, ScriptTypography> = {
     bold: 'NotoNastaliqUrdu_700Bold',
     sizeRatio: 1.02,
     minLineHeight: 2.3,
+    overhang: [0.7, 0.2],
   },
   bengali: {
     regular: 'NotoSansBengali_400Regular',
@@ -82,6 +97,7 @@ export function getFontStyle(
     fontFamily: typography[weight],
     fontSize,
     lineHeight: Math.ceil(fontSize * Math.max(lineHeight, typography.minLineHeight)),
+    ...(typography.overhang && getOverhangStyle(typography.overhang, fontSize)),
   };
 }
 
@@ -102,5 +118,6 @@ export function getQuranFontStyle(font: QuranFont, size: number): TextStyle {
     lineHeight: Math.ceil(fontSize * lineHeight),
     // Marks on a line's first and last letter extend past the glyph box.
     paddingHorizontal: Math.ceil(fontSize / 6),
+    ...getOverhangStyle(QURAN_OVERHANG, fontSize),
   };
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@/api/errors';
-import { AppText, Column } from '@/components';
+import { AppText, Column, useAnnouncement } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLanguage } from '@/i18n';
 import type { TextAlignment } from '@/theme';
@@ -20,6 +20,8 @@ export function TrackCaption(props: { track: Track; align?: TextAlignment }): Re
   const { code } = useLanguage();
   const error = usePlaybackState((state) => state.error);
   const isOffline = !useIsOnline() && hasErrorCode(error, 'unreachable');
+  const errorText = isOffline ? t('audio.offline') : describeAudioError(error, t);
+  useAnnouncement(error ? errorText : undefined);
   const isTestAudio = usePlaybackState((state) => state.isTestAudio);
   const textProps = { align: props.align, maxFontSizeMultiplier: MAX_FONT_SCALE };
 
@@ -30,7 +32,7 @@ export function TrackCaption(props: { track: Track; align?: TextAlignment }): Re
       </AppText>
       {error ? (
         <AppText role="alert" variant="caption" color="danger" {...textProps} testID="audio-error">
-          {isOffline ? t('audio.offline') : describeAudioError(error, t)}
+          {errorText}
         </AppText>
       ) : (
         <AppText variant="caption" color="secondaryText" numberOfLines={1} {...textProps}>

@@ -32,6 +32,7 @@ export default defineConfig({
     { name: 'flows', testDir: 'flows' },
     { name: 'audit', testDir: 'audit', timeout: 240_000 },
     { name: 'screenshots', testDir: 'screenshots' },
+    { name: 'storage-fixture', testDir: 'storage-fixture' },
     { name: 'benchmarks', testDir: 'benchmarks', fullyParallel: false },
   ],
   webServer: [

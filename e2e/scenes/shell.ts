@@ -1,3 +1,4 @@
+import { causeRenderError } from '../support/faults';
 import type { Scenes } from '../support/scenes';
 
 export const scenes: Scenes = {
@@ -5,4 +6,5 @@ export const scenes: Scenes = {
     await app.launch({ url: '/no-such-page' });
     await app.waitFor('not-found-screen');
   },
+  crash: causeRenderError,
 };

@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Literal
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Text
+from sqlalchemy import BigInteger, ForeignKey, Text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from manhal.database.base import Base
@@ -26,6 +26,7 @@ class User(Base):
     merged_into_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("users.id", ondelete="CASCADE"), index=True
     )
+    synced_byte_count: Mapped[int] = mapped_column(BigInteger, server_default="0")
 
 
 class AppleIdentity(Base):

@@ -3,9 +3,10 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import bindparam, func, select, text
+from sqlalchemy import bindparam, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from manhal.auth.models import User
 from manhal.database.engine import AnyRow, Database
 from manhal.sync.models import SyncRecord
 from manhal.sync.versions import Version
@@ -81,6 +82,14 @@ def _build_page(rows: Iterable[AnyRow]) -> Page:
 async def load_latest_revision(session: AsyncSession, user_id: UUID) -> int:
     query = select(func.max(SyncRecord.revision)).where(SyncRecord.user_id == user_id)
     return await session.scalar(query) or 0
+
+
+async def load_byte_count(session: AsyncSession, user_id: UUID) -> int:
+    return await session.scalar(select(User.synced_byte_count).filter_by(id=user_id)) or 0
+
+
+async def save_byte_count(session: AsyncSession, user_id: UUID, byte_count: int) -> None:
+    await session.execute(update(User).filter_by(id=user_id).values(synced_byte_count=byte_count))
 
 
 async def load_versions(

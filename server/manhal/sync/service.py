@@ -9,6 +9,7 @@ from manhal.realtime.events import EventType, publish_event
 from manhal.sync import repository
 from manhal.sync.repository import Page, RecordKey
 from manhal.sync.schemas import ChangeResult, ChangeStatus, SyncChange, SyncRequest, SyncResponse
+from manhal.sync.storage_limit import AccountStorage
 from manhal.sync.validation import RejectedChangeError, serialize_change
 from manhal.sync.versions import Version, build_version, describe_version, find_result_without_write
 
@@ -49,23 +50,25 @@ async def _apply_changes(
     """Return each change's result, and the user's revision after the writes."""
     keys = [(change.collection, change.id) for change in changes]
     stored_versions = await repository.load_versions(session, user_id, keys)
+    storage = AccountStorage(await repository.load_byte_count(session, user_id))
     new_versions: dict[RecordKey, Version] = {}
     results = []
     for key, change in zip(keys, changes, strict=True):
+        stored = new_versions.get(key) or stored_versions.get(key)
         try:
             data = serialize_change(change)
+            result = find_result_without_write(change, stored)
+            if result is None:
+                version = build_version(change, data, stored, revision + 1)
+                storage.replace_version(stored, version)
+                new_versions[key], revision = version, version.revision
+                result = ChangeResult(status=ChangeStatus.ACCEPTED, revision=revision)
         except RejectedChangeError as error:
-            results.append(ChangeResult(status=ChangeStatus.REJECTED, message=str(error)))
-            continue
-        stored = new_versions.get(key) or stored_versions.get(key)
-        result = find_result_without_write(change, stored)
-        if result is None:
-            revision += 1
-            new_versions[key] = build_version(change, data, stored, revision)
-            result = ChangeResult(status=ChangeStatus.ACCEPTED, revision=revision)
+            result = ChangeResult(status=ChangeStatus.REJECTED, message=str(error))
         results.append(result)
     if new_versions:
         await repository.save_versions(session, user_id, new_versions.values())
+        await repository.save_byte_count(session, user_id, storage.byte_count)
         await publish_event(session, user_id, EventType.SYNC, revision)
     return results, revision
 

@@ -30,7 +30,11 @@ def connect_to_server(url: URL) -> psycopg.Connection:
 
 
 def prepare_database(url: URL) -> None:
-    """Create the database if it is absent, and migrate it."""
+    create_database_if_absent(url)
+    upgrade_database(url)
+
+
+def create_database_if_absent(url: URL) -> None:
     name = url.database or ""
     with connect_to_server(url) as connection:
         if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).rowcount:
@@ -39,16 +43,22 @@ def prepare_database(url: URL) -> None:
                     sql.Identifier(name)
                 )
             )
-    upgrade_database(url)
 
 
 @contextmanager
 def create_temporary_database() -> Iterator[DatabaseSettings]:
-    """Yield a migrated database with a unique name, on the server that `DATABASE_URL` names."""
+    with create_empty_database() as settings:
+        upgrade_database(settings.sqlalchemy_url)
+        yield settings
+
+
+@contextmanager
+def create_empty_database() -> Iterator[DatabaseSettings]:
+    """Yield a database with a unique name, on the server that `DATABASE_URL` names."""
     name = f"manhal_test_{uuid4().hex}"
     url = get_database_settings().sqlalchemy_url.set(database=name)
     try:
-        prepare_database(url)
+        create_database_if_absent(url)
         yield DatabaseSettings(url=SecretStr(render_url(url)))
     finally:
         with connect_to_server(url) as connection:

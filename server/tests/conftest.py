@@ -7,7 +7,6 @@ import logging
 
 import hypothesis
 import pytest
-import structlog
 
 from dev.database import create_temporary_database
 from dev.settings import CORPUS_DIRECTORY, LIFTED_RATE_LIMITS, SEARCH_SETTINGS
@@ -25,6 +24,8 @@ from tests.generation.model_server import run_model_server
 
 hypothesis.settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis.settings.load_profile("seeded")
+# structlog's default renderer takes seconds to print an exception.
+configure_logging()
 
 
 @pytest.fixture(scope="session")
@@ -109,9 +110,8 @@ async def model_server():
 
 @pytest.fixture
 def read_logs(capsys):
-    """Turn on the production logging, and return a function that reads what it wrote."""
+    """Return a function that reads what the production logging wrote."""
     handlers = logging.root.handlers[:]
     configure_logging()
     yield lambda: "".join(capsys.readouterr())
-    structlog.reset_defaults()
     logging.root.handlers = handlers

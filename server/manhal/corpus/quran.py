@@ -41,10 +41,6 @@ class Quran:
         return {item.language: item for item in self.editions.values() if item.is_displayed}
 
     @cached_property
-    def merged_ranges(self) -> dict[Language, list[str]]:
-        return read_json_file(self.directory / "merged-ranges.json", dict[Language, list[str]])
-
-    @cached_property
     def surahs(self) -> list[Surah]:
         return read_json_file(self.directory / "surahs.json", list[Surah])
 

@@ -9,6 +9,7 @@ that yields inside this block, so that the 429 precedes the response, and confir
 token. No database connection is held between the steps.
 """
 
+from collections.abc import Awaitable, Callable
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from typing import Self
@@ -53,11 +54,7 @@ class Reservation:
 
     async def confirm(self) -> None:
         """Charge the call, even if the client disconnects meanwhile."""
-        if self._is_settled:
-            return
-        with anyio.CancelScope(shield=True):
-            async with self._database.begin() as session:
-                await self.confirm_in_transaction(session)
+        await self._settle(self.confirm_in_transaction)
 
     async def confirm_in_transaction(self, session: AsyncSession) -> None:
         """Charge the call only if `session` commits, such as together with the saved result."""
@@ -70,15 +67,18 @@ class Reservation:
         self._is_settled = True
 
     async def release(self) -> None:
+        await self._settle(lambda session: delete_reservation(session, self._id))
+
+    async def _settle(self, write_outcome: Callable[[AsyncSession], Awaitable[object]]) -> None:
         if self._is_settled:
             return
         with anyio.CancelScope(shield=True):
             try:
                 async with self._database.begin() as session:
-                    await delete_reservation(session, self._id)
+                    await write_outcome(session)
             except SQLAlchemyError as error:
-                # The reservation expires uncharged, and the caller's own error stays visible.
-                logger.warning("reservation_release_failed", exc_info=error)
+                # The reservation expires uncharged, and the caller's result or error stands.
+                logger.warning("reservation_settlement_failed", exc_info=error)
             self._is_settled = True
 
     async def __aenter__(self) -> Self:

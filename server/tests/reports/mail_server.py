@@ -11,9 +11,14 @@ from dataclasses import dataclass, field
 class MailServer:
     port: int = 0
     is_refusing: bool = False
+    is_stalling: bool = False
+    connection_count: int = 0
     messages: list = field(default_factory=list)
 
     async def handle_connection(self, reader, writer):
+        self.connection_count += 1
+        if self.is_stalling:
+            await reader.read()
         writer.write(b"421 Unavailable\r\n" if self.is_refusing else b"220 Ready\r\n")
         while line := await reader.readline():
             if line.startswith(b"DATA"):

@@ -1,7 +1,11 @@
 import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactElement } from 'react';
 
 import { AppProviders, type AppProvidersProps } from './AppProviders';
+
+// The providers draw a view before any route loads, which would end the splash. RootLayout ends it.
+void preventAutoHideAsync();
 
 const routes = require.context('./app', true, /\.tsx$/);
 

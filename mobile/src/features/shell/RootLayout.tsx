@@ -10,8 +10,6 @@ import { fontAssets } from '@/theme/fontAssets';
 import { Presentation } from './Presentation';
 import { useStackOptions } from './useStackOptions';
 
-void SplashScreen.preventAutoHideAsync();
-
 function RootStack(): ReactElement {
   const { onboardingStep, onboardingDone } = useProfile();
   const { isSignedIn } = useSession();

@@ -41,7 +41,8 @@ function VerseCommentary(props: { verseKey: VerseKey; level: KnowledgeLevel }): 
 
   return (
     <Screen isScrollable={false} header={header} testID="commentary-screen">
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* Otherwise it takes the first tap in the report sheet while the keyboard is open. */}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <HeroCard>
           {/* The Arabic edition is a tafsir, which the Arabic commentary gives as the meaning. */}
           {language === 'ar' && translationLanguage === 'ar' ? (

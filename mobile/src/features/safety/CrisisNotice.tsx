@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, Icon, Row } from '@/components';
+import { AppText, Card, Icon, Row, useAnnouncement } from '@/components';
 
 import { isCrisisText } from './crisis';
 
 /** Appears when `text` speaks of self-harm or danger. The check runs on the phone. */
 export function CrisisNotice({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation();
-  if (!isCrisisText(text)) return null;
+  const isCrisis = isCrisisText(text);
+  useAnnouncement(isCrisis ? t('safety.message') : undefined);
+  if (!isCrisis) return null;
 
   return (
     <Card tone="band" role="alert" testID="crisis-notice">

@@ -10,7 +10,7 @@ import type { Seed } from './seed';
 const ROUTES_DIRECTORY = path.join(__dirname, '../../mobile/src/app');
 
 /** The local time at which every screen test starts: Friday 15 January 2027, 09:00. */
-export const TEST_NOW = new Date(2027, 0, 15, 9);
+const TEST_NOW = new Date(2027, 0, 15, 9);
 
 interface RenderOptions extends Seed {
   url?: string;

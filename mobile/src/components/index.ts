@@ -19,6 +19,7 @@ export { ListRow, ToggleRow } from './ListRow';
 export { Notice } from './Notice';
 export { useIsOverlayOpen } from './openOverlays';
 export { OptionCard } from './OptionCard';
+export { OptionList, type Option } from './OptionList';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
 export { Screen } from './Screen';

@@ -3,4 +3,4 @@ export type { Formatter } from './formatter';
 export { getTranslator } from './instance';
 export { LanguageProvider, useFormatter, useLanguage } from './LanguageProvider';
 export * from './languages';
-export { formatNumber, isolateLeftToRight, localizeDigits } from './numbers';
+export { isolateLeftToRight, localizeDigits } from './numbers';

@@ -1,5 +1,5 @@
 export * from './divisions';
-export { getDua, type Dua } from './duas';
+export { getDua } from './duas';
 export * from './names';
 export { parseReference, type Reference } from './reference';
 export * from './text';

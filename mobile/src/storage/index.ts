@@ -1,4 +1,4 @@
-export { defineCollection, type Collection } from './collection';
+export { defineCollection } from './collection';
 export {
   defineConflictRule,
   mergeFields,

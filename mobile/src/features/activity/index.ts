@@ -4,5 +4,5 @@ export {
   useDayActivity,
   useRecordActivity,
 } from './activeDates';
-export { loadEngagementSignals, signalCollection, useRecordSignal } from './signals';
+export { loadEngagementSignals, useRecordSignal } from './signals';
 export { computeStreak, type Streak } from './streak';

@@ -9,7 +9,7 @@ import { defineCollection, useRecordStore, type RecordStore } from '@/storage';
 const MAX_SIGNAL_COUNT = 300;
 
 /** Ids start with the date, so they sort by age. */
-export const signalCollection = defineCollection<EngagementSignal>({
+const signalCollection = defineCollection<EngagementSignal>({
   name: 'signals',
   schema: z.object({
     verseKey: z.string(),

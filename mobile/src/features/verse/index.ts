@@ -1,6 +1,6 @@
 export { ArabicText } from './ArabicText';
 export { attachPauseSigns } from './attachPauseSigns';
-export { useReadingPreferences, type ReadingPreferences } from './readingPreferences';
+export { useReadingPreferences } from './readingPreferences';
 export { describeEdition, TranslationCredit } from './TranslationCredit';
 export { useOpenVerse } from './useOpenVerse';
 export { VerseCard } from './VerseCard';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   IconButton,
-  OptionCard,
+  OptionList,
   ProgressBar,
   Row,
   Section,
@@ -92,20 +92,17 @@ export function PlayerSheet({ track, ...props }: PlayerSheetProps): ReactElement
         />
       </Section>
       <Section label={t('audio.afterVerse')}>
-        <Row wrap align="stretch" role="radiogroup" aria-label={t('audio.afterVerse')}>
-          {MODE_OPTIONS.map(({ mode, icon }) => (
-            <OptionCard
-              key={mode}
-              isCompact
-              icon={icon}
-              label={t(`audio.modes.${mode}`)}
-              isSelected={mode === currentMode}
-              onPress={() => playback.setMode(mode)}
-              style={{ flexGrow: 1, flexBasis: '45%' }}
-              testID={`mode-${mode}`}
-            />
-          ))}
-        </Row>
+        <OptionList
+          prefersGrid
+          options={MODE_OPTIONS.map(({ mode, icon }) => ({
+            value: mode,
+            icon,
+            label: t(`audio.modes.${mode}`),
+            testID: `mode-${mode}`,
+          }))}
+          selectedValues={[currentMode]}
+          onSelect={(mode) => playback.setMode(mode)}
+        />
       </Section>
     </Sheet>
   );

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, type IconName } from '@/components';
+import { OptionList, Notice, type IconName } from '@/components';
 
 import type { Answers } from '../answers';
 import { CHOICES, type ChoiceId } from '../choices';
 import { getChoiceLabel } from '../questionTexts';
 import type { AnswerForm } from '../useAnswerForm';
-import { OptionList } from './OptionList';
 import { VersePreview } from './VersePreview';
 
 const MAX_LIST_LENGTH = 6;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { OptionList } from '@/components';
 import { LANGUAGE_CODES, LANGUAGES, type Language } from '@/i18n';
-
-import { OptionList } from './OptionList';
 
 interface LanguageOptionsProps {
   value: Language;

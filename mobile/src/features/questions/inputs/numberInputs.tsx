@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OptionList, type Option } from '@/components';
 import { useProfile, type Profile } from '@/features/profile';
 import { useToday } from '@/hooks/useToday';
 import { useFormatter } from '@/i18n';
@@ -9,7 +10,6 @@ import { shiftDate } from '@/lib/localDate';
 import { suggestDailyMinutes } from '../answers';
 import { describeHijriOffset } from '../questionTexts';
 import type { AnswerForm } from '../useAnswerForm';
-import { OptionList, type Option } from './OptionList';
 
 export function DailyMinutesInput({ value, setValue }: AnswerForm<'dailyMinutes'>): ReactElement {
   const { t } = useTranslation();

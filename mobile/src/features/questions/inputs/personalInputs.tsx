@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, TextField } from '@/components';
+import { OptionList, type Option, Notice, TextField } from '@/components';
 import { MAX_NAME_LENGTH, MAX_WORRIES_LENGTH } from '@/features/profile';
 import { CrisisNotice } from '@/features/safety';
 
 import type { AnswerForm } from '../useAnswerForm';
-import { OptionList, type Option } from './OptionList';
 
 export function NameInput({ value, setValue, isValid }: AnswerForm<'name'>): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { OptionList } from '@/components';
 import { profileSchema } from '@/features/profile';
 import { useLanguage } from '@/i18n';
 
 import type { AnswerForm } from '../useAnswerForm';
 import { LanguageOptions } from './LanguageOptions';
-import { OptionList } from './OptionList';
 import { VersePreview } from './VersePreview';
 
 export function UiLanguageInput({ value, setValue }: AnswerForm<'uiLanguage'>): ReactElement {

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
 import { Topic } from '@/api/generated';
-import type { IconName } from '@/components';
+import { OptionList, type Option, type IconName } from '@/components';
 import { MAX_TOPIC_COUNT, useProfile } from '@/features/profile';
 import { useLanguage, type Language } from '@/i18n';
 import { getTopicTexts } from '@/quran';
 
 import type { AnswerForm } from '../useAnswerForm';
-import { OptionList, type Option } from './OptionList';
 
 const TOPIC_ICONS: Record<Topic, IconName> = {
   patience: 'anchor',

@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { OptionCard, Row, type IconName } from '@/components';
 import type { Language } from '@/i18n';
+
+import type { IconName } from './Icon';
+import { Row } from './layout';
+import { OptionCard } from './OptionCard';
 
 // Below this width, in points at the user's font scale, two columns would break long words.
 const MIN_GRID_WIDTH = 360;
@@ -14,6 +17,7 @@ export interface Option<Value> {
   description?: string;
   icon?: IconName;
   isDisabled?: boolean;
+  testID?: string;
 }
 
 interface OptionListProps<Value> {

@@ -16,7 +16,9 @@ function captureTraffic({ page }: AppDriver) {
     traffic.push({ url: request.url(), content });
   });
   page.on('websocket', (socket) =>
-    socket.on('framesent', ({ payload }) => traffic.push({ url: socket.url(), content: `${payload}` })),
+    socket.on('framesent', ({ payload }) =>
+      traffic.push({ url: socket.url(), content: `${payload}` }),
+    ),
   );
   return traffic;
 }
@@ -54,7 +56,9 @@ test('without consent, traffic reaches only the API and holds no tracking identi
   expect(afterSignIn.filter(({ content }) => UUID_PATTERN.test(content))).toEqual([]);
 });
 
-test('with consent, usage events carry the advertising identifier and no token', async ({ app }) => {
+test('with consent, usage events carry the advertising identifier and no token', async ({
+  app,
+}) => {
   await app.launch({ url: '/settings' });
   await app.tap('tracking-consent');
   await expect(app.find('tracking-consent')).toBeChecked();

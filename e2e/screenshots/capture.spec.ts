@@ -22,7 +22,9 @@ for (const [name, openScene] of loadScenes()) {
       await openScene(app);
       await page.waitForTimeout(TRANSITION_MS);
       await page.evaluate(applyFontScale, Number(process.env.FONT_SCALE ?? 1));
-      await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`) });
+      await page.screenshot({
+        path: path.join(ROOT_DIRECTORY, 'screenshots', variant, `${name}.png`),
+      });
     });
   }
 }

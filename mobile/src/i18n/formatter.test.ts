@@ -23,7 +23,7 @@ test.each([
   ['ar', 'الجمعة، ١٥ يناير'],
   ['ur', 'جمعہ، 15 جنوری'],
   ['bn', 'শুক্রবার, ১৫ জানুয়ারি'.normalize()],
-  ['ha', 'Jummaʼa, 15 ga Janairu'],
+  ['ha', 'Jumma’a, 15 ga Janairu'],
 ])('a date in %s has its names and digits', (language, expected) => {
   expect(
     removeIsolates(createFormatter(language).formatDate('2027-01-15', 'weekdayDayMonth')),

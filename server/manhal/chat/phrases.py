@@ -8,10 +8,21 @@ from itertools import chain
 from manhal.corpus.corpus import Corpus
 from manhal.corpus.identifiers import Language
 from manhal.corpus.json_files import read_json_file
+from manhal.schemas import ApiModel
 from manhal.search.folding import Folding
 
-PHRASE_FILES = ("safety.json", "chat-intents.json")
+PHRASE_FILES = ("safety.json", "safety-terms.json", "chat-intents.json")
 LITERAL = re.compile(r"[^ ()|?!^$*~-]+")
+# A letter typed three times or more for emphasis, as in "dieee".
+ELONGATION = re.compile(r"([^0-9])\1{2,}")
+CAPTURING_GROUP = re.compile(r"\((?!\?)")
+
+
+class TermRule(ApiModel):
+    """Matches a text that has each term of `all`, in any order, and no term of `none`."""
+
+    all: list[str]
+    none: list[str]
 
 
 class PhraseMatcher:
@@ -27,12 +38,21 @@ class PhraseMatcher:
                 directory / file_name, dict[str, dict[Language, list[str]]]
             ).items()
         }
+        self._rules = read_json_file(directory / "safety-rules.json", dict[str, list[TermRule]])
 
     def has_phrase(self, kind: str, text: str) -> bool:
-        text = self.fold_text(text)
+        text = ELONGATION.sub(r"\1", self.fold_text(text))
         if exceptions := self._patterns.get(f"{kind}Exceptions"):
             text = exceptions.sub(" _", text)
-        return self._patterns[kind].search(text) is not None
+
+        @cache
+        def has_term(term: str) -> bool:
+            return self._patterns[term].search(text) is not None
+
+        return has_term(kind) or any(
+            all(map(has_term, rule.all)) and not any(map(has_term, rule.none))
+            for rule in self._rules.get(kind, [])
+        )
 
     def remove_phrases(self, kind: str, text: str) -> str:
         """Return the rest of `text`, folded."""
@@ -43,7 +63,11 @@ class PhraseMatcher:
 
     def compile_phrases(self, phrases: Iterable[str]) -> re.Pattern[str]:
         """Return a pattern for folded text. An Arabic conjunction may precede a phrase."""
-        source = LITERAL.sub(lambda match: self.fold_text(match[0]), "|".join(phrases))
+        # The space that folding leaves after a French elision is optional: "jai" is "j'ai".
+        source = LITERAL.sub(
+            lambda match: "-".join(self._folding.split_words(match[0])), "|".join(phrases)
+        )
+        source = CAPTURING_GROUP.sub("(?:", source)
         source = source.replace("*", "[^ ]*").replace(" ~", "(?: [^ ]+){0,4}").replace("-", " ?")
         return re.compile(f"(?:^| )[وف]?(?:{source})(?= |$)")
 

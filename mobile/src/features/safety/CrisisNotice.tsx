@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, Icon, Row, useAnnouncement } from '@/components';
@@ -8,7 +8,9 @@ import { isCrisisText } from './crisis';
 /** Appears when `text` speaks of self-harm or danger. The check runs on the phone. */
 export function CrisisNotice({ text }: { text: string }): ReactElement | null {
   const { t } = useTranslation();
-  const isCrisis = isCrisisText(text);
+  // Deferred, so that a keystroke is drawn before its text is checked.
+  const deferredText = useDeferredValue(text);
+  const isCrisis = useMemo(() => isCrisisText(deferredText), [deferredText]);
   useAnnouncement(isCrisis ? t('safety.message') : undefined);
   if (!isCrisis) return null;
 

@@ -66,9 +66,7 @@ class SearchEngine:
         term_ids = frozenset[int]().union(*(concept.term_ids for concept in concepts))
         coverage = score_coverage(query, concepts)
         best_coverage = float(coverage.max())
-        scores = apply_feedback(self._model, self.layout, coverage)
         quoted_verses = self._phrases.find_verse_indexes(words, language)
-        quoted_verses.sort(key=lambda verse: -scores[verse])
         if quoted_verses:
             # A quoted verse is Arabic even when the query was read as Urdu.
             term_ids |= self.vocabularies[Language.AR].find_term_ids(words)
@@ -81,6 +79,8 @@ class SearchEngine:
             scores = score_situation_verses(self._library, matches)
             scores += PERSONAL_TEXT_WEIGHT * pool_scores * self.layout.is_in_pool
             return Ranking(scores, [], True, term_ids)
+        scores = apply_feedback(self._model, self.layout, coverage)
+        quoted_verses.sort(key=lambda verse: -scores[verse])
         if not is_answerable(concepts, best_coverage):
             scores = np.zeros_like(scores)
         return Ranking(scores, quoted_verses, False, term_ids)

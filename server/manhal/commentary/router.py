@@ -25,7 +25,7 @@ async def get_commentary(
     """Explain a verse. A cached commentary is free, also over quota."""
     service = CommentaryService(
         dependencies=dependencies,
-        generation_timeout_seconds=settings.llm.timeout_seconds,
+        generation_timeout_seconds=settings.llm.generation_timeout_seconds,
         user_id=user.id,
         zone=zone,
         request=request,

@@ -1,6 +1,6 @@
 import asyncio
 from dataclasses import dataclass
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, datetime
 from functools import cached_property
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -12,11 +12,8 @@ from manhal.commentary.content import generate_content
 from manhal.commentary.repository import CacheKey
 from manhal.commentary.schemas import Commentary, CommentaryContent, CommentaryRequest
 from manhal.dependencies import Dependencies
+from manhal.generation.leases import compute_lease_duration, iterate_poll_delays
 from manhal.quota.reservation import reserve_ai_call
-
-LEASE_MARGIN_SECONDS = 10
-FIRST_POLL_SECONDS = 0.02
-MAX_POLL_SECONDS = 0.5
 
 
 @dataclass(kw_only=True)
@@ -37,8 +34,8 @@ class CommentaryService:
         )
 
     async def get_or_generate_commentary(self) -> Commentary:
-        lease_duration = timedelta(seconds=self.generation_timeout_seconds + LEASE_MARGIN_SECONDS)
-        poll_seconds = FIRST_POLL_SECONDS
+        lease_duration = compute_lease_duration(self.generation_timeout_seconds)
+        poll_delays = iterate_poll_delays()
         while True:
             expires_at = datetime.now(UTC) + lease_duration
             async with self.dependencies.database.begin() as session:
@@ -49,8 +46,7 @@ class CommentaryService:
             if has_lease:
                 content = await self._generate_under_lease(expires_at)
                 return Commentary(**dict(content), is_cached=False)
-            await asyncio.sleep(poll_seconds)
-            poll_seconds = min(2 * poll_seconds, MAX_POLL_SECONDS)
+            await asyncio.sleep(next(poll_delays))
 
     async def _generate_under_lease(self, expires_at: datetime) -> CommentaryContent:
         database = self.dependencies.database

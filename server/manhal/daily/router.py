@@ -21,7 +21,7 @@ async def get_daily_entry(
     """Return the user's entry for a date and language, generating it on the first request."""
     service = DailyEntryService(
         dependencies=dependencies,
-        generation_timeout_seconds=settings.llm.timeout_seconds if settings.llm.base_url else 0,
+        generation_timeout_seconds=settings.llm.generation_timeout_seconds,
         uses_pregeneration=settings.llm.base_url is not None and user.auth_provider == "apple",
         user=user,
         zone=zone,

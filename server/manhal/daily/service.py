@@ -1,6 +1,6 @@
 import asyncio
 from dataclasses import dataclass
-from datetime import UTC, date, datetime, timedelta
+from datetime import UTC, date, datetime
 from functools import cached_property
 from zoneinfo import ZoneInfo
 
@@ -21,6 +21,7 @@ from manhal.dependencies import Dependencies
 from manhal.errors import InvalidRequestError
 from manhal.generation.daily_text import DailyText
 from manhal.generation.errors import GenerationError
+from manhal.generation.leases import compute_lease_duration, iterate_poll_delays
 from manhal.pregeneration.job import PREGENERATE_TEXT_JOB
 from manhal.pregeneration.repository import load_pregenerated_text
 from manhal.quota.errors import QuotaExceededError
@@ -30,9 +31,6 @@ from manhal.quota.reservation import reserve_ai_call
 MAX_DATE_OFFSET_DAYS = 366
 # A match further below the best one usually rests on an incidental word.
 MAX_CONFIDENCE_GAP = 0.15
-LEASE_MARGIN_SECONDS = 10
-FIRST_POLL_SECONDS = 0.02
-MAX_POLL_SECONDS = 0.5
 
 logger = structlog.get_logger()
 
@@ -69,7 +67,7 @@ class DailyEntryService:
 
     async def get_or_generate_entry(self) -> DailyEntry:
         check_date(self.request.date)
-        lease_duration = timedelta(seconds=self.generation_timeout_seconds + LEASE_MARGIN_SECONDS)
+        lease_duration = compute_lease_duration(self.generation_timeout_seconds)
         while True:
             stored = await self._load_entry_when_not_leased()
             if stored and is_ready(stored.generation):
@@ -83,13 +81,12 @@ class DailyEntryService:
                 return entry
 
     async def _load_entry_when_not_leased(self) -> StoredEntry | None:
-        poll_seconds = FIRST_POLL_SECONDS
+        poll_delays = iterate_poll_delays()
         while True:
             stored = await repository.fetch_entry(self.dependencies.database, self._key)
             if stored is None or not is_leased(stored.generation):
                 return stored
-            await asyncio.sleep(poll_seconds)
-            poll_seconds = min(2 * poll_seconds, MAX_POLL_SECONDS)
+            await asyncio.sleep(next(poll_delays))
 
     def _select_verse(self, history: list[ShownVerse]) -> Selection:
         pool = load_pool(self.dependencies.corpus)

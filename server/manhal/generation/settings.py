@@ -19,6 +19,11 @@ class LlmSettings(EnvironmentSettings):
     # Bounds the wait for each chunk of a stream.
     idle_timeout_seconds: float = Field(default=20, gt=0)
 
+    @property
+    def generation_timeout_seconds(self) -> float:
+        """0 for the extractive generator, which never waits."""
+        return self.timeout_seconds if self.base_url else 0
+
     @model_validator(mode="after")
     def check_server_and_model(self) -> Self:
         if (self.base_url is None) != (self.model is None):

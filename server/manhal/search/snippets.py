@@ -8,18 +8,27 @@ from manhal.search.vocabulary import Vocabulary
 MAX_WORD_COUNT = 40
 LEADING_WORD_COUNT = 8
 CACHED_WORD_COUNT = 16_384
+CACHED_TEXT_COUNT = 16_384
 ELLIPSIS = "…"
+
+# A folded word, and the id of its term if the index has one.
+WordTerm = tuple[str, int | None]
+
+
+@lru_cache(maxsize=CACHED_TEXT_COUNT)
+def find_word_terms(text: str, vocabulary: Vocabulary) -> tuple[WordTerm, ...]:
+    words = dict.fromkeys(vocabulary.analyzer.split_words(text))
+    return tuple(find_word_term(word, vocabulary) for word in words)
 
 
 @lru_cache(maxsize=CACHED_WORD_COUNT)
-def find_term_id(verse_word: str, vocabulary: Vocabulary) -> int | None:
-    return vocabulary.term_ids.get(vocabulary.analyzer.get_term(verse_word))
+def find_word_term(word: str, vocabulary: Vocabulary) -> WordTerm:
+    return word, vocabulary.term_ids.get(vocabulary.analyzer.get_term(word))
 
 
 def find_matched_words(text: str, vocabulary: Vocabulary, term_ids: Container[int]) -> list[str]:
     """Return the distinct folded words of `text` whose terms are among `term_ids`."""
-    words = dict.fromkeys(vocabulary.analyzer.split_words(text))
-    return [word for word in words if find_term_id(word, vocabulary) in term_ids]
+    return [word for word, term_id in find_word_terms(text, vocabulary) if term_id in term_ids]
 
 
 def cut_snippet(text: str, vocabulary: Vocabulary, matched_words: list[str]) -> str:

@@ -46,7 +46,9 @@ async def authenticate_token(
     database: Database, token: str, settings: AuthSettings
 ) -> AuthenticatedUser:
     """Return the token's user, or raise `UnauthorizedError`."""
-    rows = await database.fetch_rows(USER_QUERY, {"user_id": decode_access_token(token, settings)})
+    rows = await database.queries.fetch_rows(
+        USER_QUERY, {"user_id": decode_access_token(token, settings)}
+    )
     if not rows:
         raise AccountDeletedError
     return AuthenticatedUser(*rows[0])

@@ -5,7 +5,7 @@ from dataclasses import asdict, dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, exists, update
+from sqlalchemy import delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.corpus.identifiers import Language, Topic
@@ -14,14 +14,18 @@ from manhal.daily.schemas import DailyStatus, SelectionReasonKind
 from manhal.daily.selection.history import NO_REPEAT_DAYS, ShownVerse
 from manhal.daily.selection.select import PLAN_DAYS, Selection
 from manhal.daily.statements import (
+    DELETE_LEASE_STATEMENT,
     ENTRY_QUERY,
+    FINISH_LEASE_STATEMENT,
     GENERATIONS,
     HISTORY_QUERY,
+    INSERT_SELECTION_STATEMENT,
     RECENT_TEXTS_QUERY,
     SELECTIONS,
     START_LEASE_STATEMENT,
 )
-from manhal.database.engine import AnyRow, Database
+from manhal.database.engine import Database
+from manhal.database.query_pool import AnyRow
 from manhal.generation.daily_text import DailyText
 
 
@@ -38,28 +42,17 @@ class StoredEntry:
     generation: DailyGeneration | None
 
 
-def match_selection(key: EntryKey) -> ColumnElement[bool]:
-    return and_(DailySelection.user_id == key.user_id, DailySelection.date == key.date)
-
-
-def match_generation(key: EntryKey) -> ColumnElement[bool]:
-    return and_(
-        DailyGeneration.user_id == key.user_id,
-        DailyGeneration.date == key.date,
-        DailyGeneration.language == key.language,
-    )
-
-
-def match_lease(key: EntryKey, lease_expires_at: datetime) -> ColumnElement[bool]:
-    return and_(
-        match_generation(key),
-        DailyGeneration.status == DailyStatus.PENDING,
-        DailyGeneration.lease_expires_at == lease_expires_at,
-    )
+def build_lease_parameters(key: EntryKey, expires_at: datetime) -> dict[str, object]:
+    return {
+        "key_user_id": key.user_id,
+        "key_date": key.date,
+        "key_language": key.language,
+        "expires_at": expires_at,
+    }
 
 
 async def fetch_entry(database: Database, key: EntryKey) -> StoredEntry | None:
-    return _build_stored_entry(await database.fetch_rows(ENTRY_QUERY, vars(key)))
+    return _build_stored_entry(await database.queries.fetch_rows(ENTRY_QUERY, vars(key)))
 
 
 async def load_entry(session: AsyncSession, key: EntryKey) -> StoredEntry | None:
@@ -69,9 +62,8 @@ async def load_entry(session: AsyncSession, key: EntryKey) -> StoredEntry | None
 def _build_stored_entry(rows: Sequence[AnyRow]) -> StoredEntry | None:
     if not rows:
         return None
-    values = rows[0]._mapping
-    selection = {column.name: values[column] for column in SELECTIONS.c}
-    generation = {column.name: values[column] for column in GENERATIONS.c}
+    selection = dict(zip(SELECTIONS.c.keys(), rows[0], strict=False))
+    generation = dict(zip(GENERATIONS.c.keys(), rows[0][len(selection) :], strict=True))
     return StoredEntry(
         DailySelection(**selection), DailyGeneration(**generation) if generation["status"] else None
     )
@@ -105,18 +97,14 @@ async def load_recent_texts(session: AsyncSession, key: EntryKey) -> list[DailyT
 async def insert_selection(
     session: AsyncSession, key: EntryKey, selection: Selection
 ) -> DailySelection:
-    row = DailySelection(
-        user_id=key.user_id,
-        date=key.date,
-        verse_key=selection.verse_key,
-        reason=selection.reason.model_dump(mode="json", exclude_none=True),
-        related_verse_key=selection.related_verse_key,
-        quranic_dua_id=selection.quranic_dua_id,
-        upcoming_verse_keys=selection.upcoming_verse_keys,
-    )
-    session.add(row)
-    await session.flush()
-    return row
+    values = {
+        **vars(selection),
+        "user_id": key.user_id,
+        "date": key.date,
+        "reason": selection.reason.model_dump(mode="json", exclude_none=True),
+    }
+    await session.execute(INSERT_SELECTION_STATEMENT, values)
+    return DailySelection(**values)
 
 
 async def start_lease(session: AsyncSession, key: EntryKey, expires_at: datetime) -> None:
@@ -130,21 +118,18 @@ async def finish_lease(
     values = (
         {"status": DailyStatus.READY, **asdict(text)} if text else {"status": DailyStatus.FAILED}
     )
-    updated_status = await session.scalar(
-        update(DailyGeneration)
-        .where(match_lease(key, expires_at))
-        .values(values)
-        .returning(DailyGeneration.status)
-    )
-    return updated_status is not None
+    parameters = {**build_lease_parameters(key, expires_at), **values}
+    return await session.scalar(FINISH_LEASE_STATEMENT, parameters) is not None
 
 
 async def delete_lease(session: AsyncSession, key: EntryKey, expires_at: datetime) -> None:
-    await session.execute(delete(DailyGeneration).where(match_lease(key, expires_at)))
+    await session.execute(DELETE_LEASE_STATEMENT, build_lease_parameters(key, expires_at))
 
 
 async def delete_unused_selection(session: AsyncSession, key: EntryKey) -> None:
     has_generation = exists().where(
         DailyGeneration.user_id == key.user_id, DailyGeneration.date == key.date
     )
-    await session.execute(delete(DailySelection).where(match_selection(key), ~has_generation))
+    await session.execute(
+        delete(DailySelection).filter_by(user_id=key.user_id, date=key.date).where(~has_generation)
+    )

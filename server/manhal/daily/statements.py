@@ -1,6 +1,6 @@
 """Frequent statements, built once because building one takes longer than running it."""
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from manhal.daily.models import DailyGeneration, DailySelection
@@ -41,8 +41,20 @@ RECENT_TEXTS_QUERY = (
     .order_by(GENERATIONS.c.date.desc())
     .limit(RECENT_TEXT_COUNT)
 )
+INSERT_SELECTION_STATEMENT = insert(SELECTIONS)
+
 _INSERT_LEASE = insert(GENERATIONS).values(status=DailyStatus.PENDING)
 START_LEASE_STATEMENT = _INSERT_LEASE.on_conflict_do_update(
     constraint=GENERATIONS.primary_key,
     set_={name: _INSERT_LEASE.excluded[name] for name in ("status", "lease_expires_at")},
 )
+# In an UPDATE, a parameter that is named after a column sets that column.
+_IS_OWN_LEASE = and_(
+    GENERATIONS.c.user_id == bindparam("key_user_id"),
+    GENERATIONS.c.date == bindparam("key_date"),
+    GENERATIONS.c.language == bindparam("key_language"),
+    GENERATIONS.c.status == DailyStatus.PENDING,
+    GENERATIONS.c.lease_expires_at == bindparam("expires_at"),
+)
+FINISH_LEASE_STATEMENT = update(GENERATIONS).where(_IS_OWN_LEASE).returning(GENERATIONS.c.status)
+DELETE_LEASE_STATEMENT = delete(GENERATIONS).where(_IS_OWN_LEASE)

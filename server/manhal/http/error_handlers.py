@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+import psycopg
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -62,6 +63,7 @@ def add_error_handlers(app: FastAPI) -> None:
         body = ErrorResponse(code=code, message=error.detail)
         return JSONResponse(body.model_dump(mode="json"), error.status_code, error.headers)
 
+    @app.exception_handler(psycopg.OperationalError)
     @app.exception_handler(sqlalchemy_errors.OperationalError)
     @app.exception_handler(sqlalchemy_errors.TimeoutError)
     async def handle_database_outage(_request: Request, error: Exception) -> JSONResponse:

@@ -1,7 +1,6 @@
 from celery import Celery
 
-from manhal.database.engine import CONNECT_TIMEOUT_SECONDS
-from manhal.database.settings import DatabaseSettings
+from manhal.database.settings import CONNECT_TIMEOUT_SECONDS, DatabaseSettings
 from manhal.jobs.settings import JobSettings
 
 

@@ -18,8 +18,9 @@ async def load_pregenerated_text(
     query = select(PregeneratedText.text).filter_by(
         user_id=user_id, context_digest=_hash_context(context)
     )
-    rows = await database.fetch_rows(query)
-    return DailyText(**rows[0].text) if rows else None
+    async with database.begin() as session:
+        parts = await session.scalar(query)
+    return DailyText(**parts) if parts else None
 
 
 async def save_pregenerated_text(

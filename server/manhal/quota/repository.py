@@ -8,7 +8,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.billing.entitlement import HAS_ACTIVE_SUBSCRIPTION
-from manhal.database.engine import AnyRow
+from manhal.database.query_pool import AnyRow
 from manhal.quota.day import QuotaDay, advance_day, start_day
 from manhal.quota.models import QuotaReservation, QuotaUsage
 from manhal.realtime.events import EventType, publish_event
@@ -36,6 +36,14 @@ DELETE_RESERVATION_STATEMENT = (
     delete(QuotaReservation)
     .where(QuotaReservation.id.in_(UNLOCKED_RESERVATION_QUERY))
     .returning(QuotaReservation.id)
+    .execution_options(dml_strategy="core_only")
+)
+DELETE_EXPIRED_STATEMENT = (
+    delete(QuotaReservation)
+    .where(
+        QuotaReservation.user_id == bindparam("user_id"),
+        QuotaReservation.expires_at <= bindparam("now"),
+    )
     .execution_options(dml_strategy="core_only")
 )
 
@@ -87,8 +95,4 @@ async def delete_reservation(session: AsyncSession, reservation_id: UUID) -> boo
 
 
 async def _delete_expired_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> None:
-    await session.execute(
-        delete(QuotaReservation).where(
-            QuotaReservation.user_id == user_id, QuotaReservation.expires_at <= now
-        )
-    )
+    await session.execute(DELETE_EXPIRED_STATEMENT, {"user_id": user_id, "now": now})

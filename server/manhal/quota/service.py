@@ -11,7 +11,7 @@ from manhal.quota.schemas import Usage
 
 async def load_usage(database: Database, user_id: UUID, zone: ZoneInfo) -> Usage:
     now = datetime.now(UTC)
-    rows = await database.fetch_rows(USAGE_QUERY, {"user_id": user_id, "now": now})
+    rows = await database.queries.fetch_rows(USAGE_QUERY, {"user_id": user_id, "now": now})
     if rows and rows[0].resets_at > now:
         return describe_usage(read_day(rows[0]), rows[0].is_subscriber)
     async with database.begin() as session:

@@ -6,8 +6,7 @@ from uuid import UUID
 import psycopg
 import structlog
 
-from manhal.database.engine import CONNECT_TIMEOUT_SECONDS
-from manhal.database.settings import DatabaseSettings
+from manhal.database.settings import CONNECT_TIMEOUT_SECONDS, DatabaseSettings
 from manhal.realtime.events import CHANNEL
 
 MAX_QUEUED_EVENT_COUNT = 100
@@ -23,7 +22,7 @@ class EventHub:
     """Fans events out to this process's sockets from one connection, opened on first use."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self._url = settings.sqlalchemy_url.set(drivername="postgresql").render_as_string(False)
+        self._url = settings.driver_url
         self._queues_by_user: dict[str, set[EventQueue]] = {}
         self._listener: asyncio.Task[None] | None = None
         self._start_lock = asyncio.Lock()

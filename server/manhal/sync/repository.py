@@ -7,7 +7,8 @@ from sqlalchemy import bindparam, func, select, text, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.auth.models import User
-from manhal.database.engine import AnyRow, Database
+from manhal.database.engine import Database
+from manhal.database.query_pool import AnyRow
 from manhal.sync.models import SyncRecord
 from manhal.sync.versions import Version
 
@@ -59,7 +60,7 @@ class Page:
 async def fetch_page(database: Database, user_id: UUID, cursor: int) -> Page:
     """Return the first versions after `cursor`, outside a transaction."""
     parameters = {"user_id": user_id, "cursor": cursor, "last_revision": MAX_REVISION}
-    return _build_page(await database.fetch_rows(PAGE_QUERY, parameters))
+    return _build_page(await database.queries.fetch_rows(PAGE_QUERY, parameters))
 
 
 async def load_page(session: AsyncSession, user_id: UUID, cursor: int, last_revision: int) -> Page:

@@ -10,7 +10,7 @@ import pytest
 from alembic import command
 
 from dev.apple_sign_in import DevAppleSignIn
-from dev.database import create_empty_database, render_url
+from dev.database import create_empty_database
 from manhal.database.engine import Database
 from manhal.database.migration import build_alembic_config, upgrade_database
 from tests.accounts import post_sync, sign_in_with_apple
@@ -23,7 +23,7 @@ USER_ID = UUID("97548b97-4add-4c13-8e1b-81d0c65b8777")
 @pytest.fixture(scope="module")
 def released_database():
     with create_empty_database() as settings:
-        with psycopg.connect(render_url(settings.sqlalchemy_url)) as connection:
+        with psycopg.connect(settings.driver_url) as connection:
             connection.execute(DUMP_PATH.read_bytes())
         upgrade_database(settings.sqlalchemy_url)
         yield settings

@@ -6,7 +6,7 @@ import psycopg
 import pytest
 
 from dev.apple_sign_in import DevAppleSignIn
-from dev.database import connect_to_server, render_url
+from dev.database import connect_to_server
 from manhal.generation.extractive.generator import ExtractiveGenerator
 from tests.accounts import build_change, post_sync, sign_in_with_apple
 from tests.faults.calls import get_ai_call_count, is_ai_call_answered, post_ai_call
@@ -101,7 +101,7 @@ async def test_interrupted_sync_is_stored_once_on_retry(
 ):
     account = await sign_in_with_apple(anonymous_client)
     change = build_change("entry", {"body": "Written before the outage."})
-    with closing(psycopg.connect(render_url(database_settings.sqlalchemy_url))) as blocker:
+    with closing(psycopg.connect(database_settings.driver_url)) as blocker:
         blocker.execute("LOCK TABLE sync_records IN SHARE MODE")
         body = {"cursor": 0, "changes": [change]}
         request = asyncio.create_task(

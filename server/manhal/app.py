@@ -56,6 +56,7 @@ def create_app(settings: Settings, dependencies: Dependencies) -> FastAPI:
             stack.push_async_callback(dependencies.event_hub.close)
             # Reading the pool here makes a missing corpus fail the start instead of a request.
             load_pool(dependencies.corpus)
+            dependencies.corpus.quran.warm_up()
             dependencies.search.warm_up()
             dependencies.chat_retriever.warm_up()
             # Full garbage collections would otherwise rescan what is loaded and stall requests.

@@ -1,6 +1,6 @@
 from typing import Annotated, Any
 
-from fastapi import APIRouter, Header, Response
+from fastapi import APIRouter, Header, Request, Response
 
 from manhal.audio.responses import build_audio_response
 from manhal.auth.current_user import CurrentUser
@@ -30,6 +30,7 @@ RESPONSES: dict[int | str, dict[str, Any]] = {
 async def get_verse_audio(
     surah: int,
     ayah: int,
+    request: Request,
     _user: CurrentUser,
     dependencies: AppDependencies,
     if_none_match: Annotated[str | None, Header()] = None,
@@ -38,4 +39,5 @@ async def get_verse_audio(
     verse_key = f"{surah}:{ayah}"
     if not is_verse_key(verse_key):
         raise NotFoundError("No verse has this surah and ayah.")
-    return build_audio_response(await dependencies.audio_library.get_file(verse_key), if_none_match)
+    file = await dependencies.audio_library.get_file(verse_key)
+    return await build_audio_response(file, if_none_match, "range" in request.headers)

@@ -106,12 +106,11 @@ class SubjectSearch:
         is_story = self._phrases.has_phrase("story", message)
         is_about_self = is_first_person and not is_story
         matches = self._matcher.match_situations(message, language)
-        is_personal = (is_about_self and bool(matches)) or self._search.is_personal_query(
-            message, language
+        found = self._search.search_message(
+            message, language, CANDIDATE_COUNT, is_pool_only=is_about_self
         )
-        keys = self._search.find_verse_keys(
-            message, language, CANDIDATE_COUNT, is_pool_only=is_personal or is_about_self
-        )
+        keys = found.verse_keys
+        is_personal = (is_about_self and bool(matches)) or found.is_personal
         if not is_personal:
             kind = AnswerKind.STORY if is_story else AnswerKind.QUESTION
             return Retrieval(kind=kind, verse_keys=keys)

@@ -58,6 +58,12 @@ class Quran:
             self._verses_by_edition_id[edition_id] = read_json_file(path, list[str])
         return self._verses_by_edition_id[edition_id]
 
+    def warm_up(self) -> None:
+        """Read the displayed editions and the tafsirs, so that no request waits for one."""
+        for edition in self.editions.values():
+            if edition.is_displayed or edition.kind == "tafsir":
+                self.get_edition_verses(edition.id)
+
     def get_edition_text(self, verse_key: str, edition_id: str) -> str:
         return self.get_edition_verses(edition_id)[VERSE_INDEXES[verse_key]]
 

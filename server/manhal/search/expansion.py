@@ -1,5 +1,7 @@
 """Finds the terms, in any language, that stand for each stem of a query."""
 
+from functools import lru_cache
+
 import numpy as np
 
 from manhal.corpus.identifiers import Language
@@ -19,6 +21,8 @@ MIN_RELATIVE_TRANSLATION_COSINE = 0.75
 
 RELATED_LANGUAGE_WEIGHT = 0.8
 MIN_COGNATE_LENGTH = 5
+# Each holds a relevance for every verse, about 25 kB.
+CACHED_CONCEPT_COUNT = 1024
 
 
 def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict[int, float]:
@@ -48,13 +52,20 @@ class QueryExpander:
         self._layout = layout
         self._vocabularies = vocabularies
         self._thesaurus = thesaurus
+        self._get_concept = lru_cache(CACHED_CONCEPT_COUNT)(self._build_concept)
 
     def expand_query(self, query: Query) -> list[Concept]:
         equivalents = dict(zip(query.stems, self._thesaurus.find_equivalents(query), strict=True))
         return [
-            expand_stem(self._model, self._layout, self._weigh_variants(stem, query.language), item)
+            self._get_concept(stem, query.language, tuple(item.items()))
             for stem, item in equivalents.items()
         ]
+
+    def _build_concept(
+        self, stem: str, language: Language, equivalents: tuple[tuple[tuple[int, ...], float], ...]
+    ) -> Concept:
+        variants = self._weigh_variants(stem, language)
+        return expand_stem(self._model, self._layout, variants, dict(equivalents))
 
     def _weigh_variants(self, stem: str, language: Language) -> dict[int, float]:
         vocabulary = self._vocabularies[language]

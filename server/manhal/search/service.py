@@ -1,5 +1,6 @@
 """What the search route, the daily verse, commentary and chat ask of the index."""
 
+from dataclasses import dataclass
 from functools import cached_property
 
 from manhal.corpus.corpus import Corpus
@@ -13,6 +14,13 @@ from manhal.search.schemas import SearchResult
 from manhal.search.settings import SearchSettings
 from manhal.search.situations import SituationMatcher
 from manhal.search.snippets import cut_snippet, find_matched_words
+
+
+@dataclass(frozen=True)
+class MessageMatches:
+    verse_keys: list[str]
+    # Whether the message tells of the person's own feelings or circumstances.
+    is_personal: bool
 
 
 class SearchService:
@@ -37,7 +45,8 @@ class SearchService:
 
     def warm_up(self) -> None:
         """Load every part, building the index first if it is stale."""
-        self.search("mercy", Language.EN, limit=1)
+        for language in Language:
+            self.search("mercy", language, limit=1)
 
     def search(self, query: str, language: Language, limit: int) -> list[SearchResult]:
         verse_keys, term_ids = self._find_matches(query, language, limit, is_pool_only=False)
@@ -57,9 +66,15 @@ class SearchService:
         verses = self._engine.find_related_verses(index, limit, is_pool_only=is_pool_only)
         return [VERSE_KEYS[verse] for verse in verses]
 
-    def is_personal_query(self, query: str, language: Language) -> bool:
-        """Return whether `query` tells of the person's own feelings or circumstances."""
-        return self._engine.rank_verses(query, language).is_personal
+    def search_message(
+        self, message: str, language: Language, limit: int, *, is_pool_only: bool
+    ) -> MessageMatches:
+        """Like `find_verse_keys` for text that is no reference, and also classify it."""
+        ranking = self._engine.rank_verses(message, language)
+        verses = self._engine.select_results(
+            ranking, limit, is_pool_only=is_pool_only or ranking.is_personal
+        )
+        return MessageMatches([VERSE_KEYS[verse] for verse in verses], ranking.is_personal)
 
     def resolve_reference(self, text: str) -> list[str] | None:
         """Return the verses that the whole of `text` names, or None if it is no reference."""

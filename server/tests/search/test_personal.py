@@ -28,4 +28,4 @@ def test_personal_query_starts_with_a_verse_of_its_situation(find_keys, corpus):
     "query", ["divorce", "Who was Pharaoh?", "How should I pray when I travel?"]
 )
 def test_subject_or_factual_question_is_not_personal(search_service, query):
-    assert not search_service.is_personal_query(query, Language.EN)
+    assert not search_service.search_message(query, Language.EN, 1, is_pool_only=False).is_personal

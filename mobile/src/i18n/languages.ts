@@ -60,7 +60,7 @@ export const LANGUAGES: Record<Language, LanguageInfo> = {
     code: 'ur',
     nativeName: 'اردو',
     script: 'nastaliq',
-    phraseSeparator: ' | ',
+    phraseSeparator: '، ',
     direction: 'rtl',
     weekStartsOn: 0,
   },

@@ -7,6 +7,8 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 
+from sqlalchemy.ext.asyncio import AsyncSession
+
 from manhal.auth.service import lock_user
 from manhal.daily import repository
 from manhal.daily.models import DailyGeneration, DailySelection
@@ -14,7 +16,6 @@ from manhal.daily.repository import EntryKey
 from manhal.daily.schemas import DailyStatus
 from manhal.daily.selection.history import ShownVerse
 from manhal.daily.selection.select import Selection
-from manhal.database.engine import Database
 from manhal.generation.daily_text import DailyText
 
 
@@ -23,7 +24,6 @@ class Lease:
     key: EntryKey
     expires_at: datetime
     selection: DailySelection
-    is_selection_new: bool
     recent_texts: list[DailyText]
 
 
@@ -40,38 +40,27 @@ def is_ready(generation: DailyGeneration | None) -> bool:
 
 
 async def acquire_lease(
-    database: Database,
+    session: AsyncSession,
     key: EntryKey,
     duration: timedelta,
     select_verse: Callable[[list[ShownVerse]], Selection],
 ) -> Lease | None:
     """Select the date's verse if it has none. Return None if the entry is ready or leased."""
-    async with database.begin() as session:
-        # The lock covers all dates, so that two of them cannot draw the same verse.
-        await lock_user(session, key.user_id)
-        stored = await repository.load_entry(session, key)
-        if stored is None:
-            history = await repository.load_history(session, key)
-            selection = await repository.insert_selection(session, key, select_verse(history))
-        elif is_ready(stored.generation) or is_leased(stored.generation):
-            return None
-        else:
-            selection = stored.selection
-        expires_at = datetime.now(UTC) + duration
-        await repository.start_lease(session, key, expires_at)
-        return Lease(
-            key=key,
-            expires_at=expires_at,
-            selection=selection,
-            is_selection_new=stored is None,
-            recent_texts=await repository.load_recent_texts(session, key),
-        )
-
-
-async def cancel_lease(database: Database, lease: Lease) -> None:
-    """Undo `acquire_lease`. A verse that the user never saw must not displace the planned one."""
-    async with database.begin() as session:
-        await lock_user(session, lease.key.user_id)
-        await repository.delete_lease(session, lease.key, lease.expires_at)
-        if lease.is_selection_new:
-            await repository.delete_unused_selection(session, lease.key)
+    # The lock covers all dates, so that two of them cannot draw the same verse.
+    await lock_user(session, key.user_id)
+    stored = await repository.load_entry(session, key)
+    if stored is None:
+        history = await repository.load_history(session, key)
+        selection = await repository.insert_selection(session, key, select_verse(history))
+    elif is_ready(stored.generation) or is_leased(stored.generation):
+        return None
+    else:
+        selection = stored.selection
+    expires_at = datetime.now(UTC) + duration
+    await repository.start_lease(session, key, expires_at)
+    return Lease(
+        key=key,
+        expires_at=expires_at,
+        selection=selection,
+        recent_texts=await repository.load_recent_texts(session, key),
+    )

@@ -5,7 +5,6 @@ from dataclasses import asdict, dataclass
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from manhal.corpus.identifiers import Language, Topic
@@ -14,7 +13,6 @@ from manhal.daily.schemas import DailyStatus, SelectionReasonKind
 from manhal.daily.selection.history import NO_REPEAT_DAYS, ShownVerse
 from manhal.daily.selection.select import PLAN_DAYS, Selection
 from manhal.daily.statements import (
-    DELETE_LEASE_STATEMENT,
     ENTRY_QUERY,
     FINISH_LEASE_STATEMENT,
     GENERATIONS,
@@ -40,15 +38,6 @@ class EntryKey:
 class StoredEntry:
     selection: DailySelection
     generation: DailyGeneration | None
-
-
-def build_lease_parameters(key: EntryKey, expires_at: datetime) -> dict[str, object]:
-    return {
-        "key_user_id": key.user_id,
-        "key_date": key.date,
-        "key_language": key.language,
-        "expires_at": expires_at,
-    }
 
 
 async def fetch_entry(database: Database, key: EntryKey) -> StoredEntry | None:
@@ -118,18 +107,11 @@ async def finish_lease(
     values = (
         {"status": DailyStatus.READY, **asdict(text)} if text else {"status": DailyStatus.FAILED}
     )
-    parameters = {**build_lease_parameters(key, expires_at), **values}
+    parameters = {
+        "key_user_id": key.user_id,
+        "key_date": key.date,
+        "key_language": key.language,
+        "expires_at": expires_at,
+        **values,
+    }
     return await session.scalar(FINISH_LEASE_STATEMENT, parameters) is not None
-
-
-async def delete_lease(session: AsyncSession, key: EntryKey, expires_at: datetime) -> None:
-    await session.execute(DELETE_LEASE_STATEMENT, build_lease_parameters(key, expires_at))
-
-
-async def delete_unused_selection(session: AsyncSession, key: EntryKey) -> None:
-    has_generation = exists().where(
-        DailyGeneration.user_id == key.user_id, DailyGeneration.date == key.date
-    )
-    await session.execute(
-        delete(DailySelection).filter_by(user_id=key.user_id, date=key.date).where(~has_generation)
-    )

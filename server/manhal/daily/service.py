@@ -10,7 +10,7 @@ from manhal.auth.service import AuthenticatedUser
 from manhal.corpus.schemas import Situation
 from manhal.daily import repository
 from manhal.daily.entries import build_daily_context, build_entry, read_text
-from manhal.daily.lease import Lease, acquire_lease, cancel_lease, is_leased, is_ready
+from manhal.daily.lease import Lease, acquire_lease, is_leased, is_ready
 from manhal.daily.repository import EntryKey, StoredEntry
 from manhal.daily.schemas import DailyEntry, DailyRequest
 from manhal.daily.selection.history import ShownVerse
@@ -24,8 +24,7 @@ from manhal.generation.errors import GenerationError
 from manhal.generation.leases import compute_lease_duration, iterate_poll_delays
 from manhal.pregeneration.job import PREGENERATE_TEXT_JOB
 from manhal.pregeneration.repository import load_pregenerated_text
-from manhal.quota.errors import QuotaExceededError
-from manhal.quota.reservation import reserve_ai_call
+from manhal.quota.reservation import Reservation, insert_reservation
 
 # Phone clocks err, and the quota bounds what a wrong date can cost.
 MAX_DATE_OFFSET_DAYS = 366
@@ -67,6 +66,7 @@ class DailyEntryService:
 
     async def get_or_generate_entry(self) -> DailyEntry:
         check_date(self.request.date)
+        database = self.dependencies.database
         lease_duration = compute_lease_duration(self.generation_timeout_seconds)
         while True:
             stored = await self._load_entry_when_not_leased()
@@ -74,10 +74,14 @@ class DailyEntryService:
                 return build_entry(
                     stored.selection, self._key.language, read_text(stored.generation)
                 )
-            lease = await acquire_lease(
-                self.dependencies.database, self._key, lease_duration, self._select_verse
-            )
-            if lease and (entry := await self._generate_entry(lease)):
+            # Over quota this rolls back, so an unseen verse does not displace the planned one.
+            async with database.begin() as session:
+                lease = await acquire_lease(session, self._key, lease_duration, self._select_verse)
+                if lease is None:
+                    continue
+                reservation_id = await insert_reservation(session, self.user.id, self.zone)
+            reservation = Reservation(database, self.user.id, reservation_id)
+            if entry := await self._generate_entry(lease, reservation):
                 return entry
 
     async def _load_entry_when_not_leased(self) -> StoredEntry | None:
@@ -99,14 +103,9 @@ class DailyEntryService:
         )
         return select_daily_verse(pool, preferences, history, seed=str(self.user.id))
 
-    async def _generate_entry(self, lease: Lease) -> DailyEntry | None:
+    async def _generate_entry(self, lease: Lease, reservation: Reservation) -> DailyEntry | None:
         """Return None if another request took over the lease, whose result then stands."""
         database = self.dependencies.database
-        try:
-            reservation = await reserve_ai_call(database, self.user.id, self.zone)
-        except QuotaExceededError:
-            await cancel_lease(database, lease)
-            raise
         async with reservation:
             text = await self._generate_text(lease)
             async with database.begin() as session:

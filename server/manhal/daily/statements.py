@@ -1,6 +1,6 @@
 """Frequent statements, built once because building one takes longer than running it."""
 
-from sqlalchemy import and_, bindparam, delete, select, update
+from sqlalchemy import and_, bindparam, select, update
 from sqlalchemy.dialects.postgresql import insert
 
 from manhal.daily.models import DailyGeneration, DailySelection
@@ -57,4 +57,3 @@ _IS_OWN_LEASE = and_(
     GENERATIONS.c.lease_expires_at == bindparam("expires_at"),
 )
 FINISH_LEASE_STATEMENT = update(GENERATIONS).where(_IS_OWN_LEASE).returning(GENERATIONS.c.status)
-DELETE_LEASE_STATEMENT = delete(GENERATIONS).where(_IS_OWN_LEASE)

@@ -48,7 +48,6 @@ async def _build_planned_context(dependencies: Dependencies, user_id: UUID) -> D
         selection=DailySelection(
             verse_key=selection.verse_key, reason=selection.reason.model_dump(mode="json")
         ),
-        is_selection_new=True,
         recent_texts=recent_texts,
     )
     return build_daily_context(dependencies.corpus, request, unsaved_lease, worry_situations=[])

@@ -11,7 +11,7 @@ from manhal.billing.entitlement import HAS_ACTIVE_SUBSCRIPTION
 from manhal.database.query_pool import AnyRow
 from manhal.quota.day import QuotaDay, advance_day, start_day
 from manhal.quota.models import QuotaReservation, QuotaUsage
-from manhal.realtime.events import EventType, publish_event
+from manhal.realtime.events import NOTIFY_CALL, EventType, build_payload
 
 # Built once, because building a statement takes longer than running it.
 DAY_QUERY = select(QuotaUsage.ai_calls, QuotaUsage.resets_at, QuotaUsage.timezone).where(
@@ -22,6 +22,7 @@ LOCK_DAY_QUERY = DAY_QUERY.with_for_update()
 SAVE_DAY_STATEMENT = (
     update(QuotaUsage)
     .where(QuotaUsage.user_id == bindparam("owner_id"))
+    .returning(NOTIFY_CALL)
     .execution_options(dml_strategy="core_only")
 )
 RESERVATION_COUNT_QUERY = select(func.count()).where(
@@ -79,8 +80,9 @@ async def lock_current_day(
 
 async def save_day(session: AsyncSession, user_id: UUID, day: QuotaDay) -> None:
     """Every change of a user's usage passes through here. The caller holds the row lock."""
-    await session.execute(SAVE_DAY_STATEMENT, {"owner_id": user_id, **asdict(day)})
-    await publish_event(session, user_id, EventType.USAGE)
+    payload = build_payload(user_id, EventType.USAGE)
+    parameters = {"owner_id": user_id, "payload": payload, **asdict(day)}
+    await session.execute(SAVE_DAY_STATEMENT, parameters)
 
 
 async def count_reservations(session: AsyncSession, user_id: UUID, now: datetime) -> int:

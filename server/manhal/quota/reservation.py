@@ -13,7 +13,7 @@ from collections.abc import Awaitable, Callable
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from typing import Self
-from uuid import UUID
+from uuid import UUID, uuid4
 from zoneinfo import ZoneInfo
 
 import anyio
@@ -90,15 +90,20 @@ class Reservation:
 
 async def reserve_ai_call(database: Database, user_id: UUID, zone: ZoneInfo) -> Reservation:
     """Reserve one of today's calls, or raise `QuotaExceededError`."""
-    now = datetime.now(UTC)
     async with database.begin() as session:
-        day = await lock_current_day(session, user_id, zone, now)
-        used_count = day.ai_calls + await count_reservations(session, user_id, now)
-        # Below the free limit, a subscription makes no difference.
-        if used_count >= FREE_DAILY_LIMIT:
-            usage = describe_usage(day, await has_active_subscription(session, user_id, now))
-            if used_count >= usage.daily_limit:
-                raise QuotaExceededError(usage)
-        row = QuotaReservation(user_id=user_id, expires_at=now + RESERVATION_LIFETIME)
-        session.add(row)
-    return Reservation(database, user_id, row.id)
+        return Reservation(database, user_id, await insert_reservation(session, user_id, zone))
+
+
+async def insert_reservation(session: AsyncSession, user_id: UUID, zone: ZoneInfo) -> UUID:
+    """Like `reserve_ai_call`, in the caller's transaction. Return the reservation's id."""
+    now = datetime.now(UTC)
+    day = await lock_current_day(session, user_id, zone, now)
+    used_count = day.ai_calls + await count_reservations(session, user_id, now)
+    # Below the free limit, a subscription makes no difference.
+    if used_count >= FREE_DAILY_LIMIT:
+        usage = describe_usage(day, await has_active_subscription(session, user_id, now))
+        if used_count >= usage.daily_limit:
+            raise QuotaExceededError(usage)
+    row = QuotaReservation(id=uuid4(), user_id=user_id, expires_at=now + RESERVATION_LIFETIME)
+    session.add(row)
+    return row.id

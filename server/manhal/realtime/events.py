@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from manhal.schemas import ApiModel
 
 CHANNEL = "user_events"
-NOTIFY_QUERY = select(func.pg_notify(CHANNEL, bindparam("payload")))
+NOTIFY_CALL = func.pg_notify(CHANNEL, bindparam("payload"))
+NOTIFY_QUERY = select(NOTIFY_CALL)
 
 
 class EventType(StrEnum):
@@ -25,9 +26,13 @@ class Event(ApiModel):
     revision: int | None = None
 
 
+def build_payload(user_id: UUID, event_type: EventType, revision: int | None = None) -> str:
+    event = Event(type=event_type, revision=revision)
+    return f"{user_id} {event.model_dump_json(exclude_none=True)}"
+
+
 async def publish_event(
     session: AsyncSession, user_id: UUID, event_type: EventType, revision: int | None = None
 ) -> None:
     """PostgreSQL delivers the event to every server process when `session` commits."""
-    event = Event(type=event_type, revision=revision).model_dump_json(exclude_none=True)
-    await session.execute(NOTIFY_QUERY, {"payload": f"{user_id} {event}"})
+    await session.execute(NOTIFY_QUERY, {"payload": build_payload(user_id, event_type, revision)})

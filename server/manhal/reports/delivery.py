@@ -4,7 +4,6 @@ from uuid import UUID
 from sqlalchemy import select
 
 from manhal.jobs.job import Job, JobContext
-from manhal.reports.mail import send_report_mail
 from manhal.reports.models import Report
 
 MAX_QUEUED_REPORT_COUNT = 200
@@ -13,6 +12,9 @@ MAX_QUEUED_REPORT_COUNT = 200
 async def mail_report(context: JobContext, report_id: UUID) -> None:
     if context.settings.reports.smtp_host is None:
         return
+    # The API imports this module for the job's name, and `fastapi_mail` is slow to import.
+    from manhal.reports.mail import send_report_mail
+
     async with context.dependencies.database.begin() as session:
         # The row lock keeps a second run of the job from sending a duplicate.
         report = await session.scalar(

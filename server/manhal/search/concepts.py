@@ -28,7 +28,6 @@ COHERENCE_EXPONENT = 0.3
 
 LATENT_WEIGHT = 0.15
 NEIGHBOR_WEIGHT = 0.25
-PASSAGE_WEIGHT = 0.3
 # Below 1, matching every stem weakly beats matching a few strongly.
 RELEVANCE_EXPONENT = 0.7
 
@@ -67,7 +66,11 @@ def match_verses(
 
 
 def expand_stem(
-    model: SearchModel, layout: VerseLayout, variants: dict[int, float], equivalents: Equivalents
+    model: SearchModel,
+    layout: VerseLayout,
+    variants: dict[int, float],
+    equivalents: Equivalents,
+    passage_weight: float,
 ) -> Concept:
     term_weights = {ids[0]: weight for ids, weight in equivalents.items() if len(ids) == 1}
     term_weights |= {key: max(weight, term_weights.get(key, 0)) for key, weight in variants.items()}
@@ -86,7 +89,7 @@ def expand_stem(
         relevance += LATENT_WEIGHT * min(1, 2 * matches.max()) * (1 - relevance) * latent
     neighbors = layout.sum_neighbors(2 * relevance**2)
     passages = take_row_maximum(model.term_passages, term_weights)[layout.passage_indexes]
-    context = NEIGHBOR_WEIGHT * neighbors / (1 + neighbors) + PASSAGE_WEIGHT * passages
+    context = NEIGHBOR_WEIGHT * neighbors / (1 + neighbors) + passage_weight * passages
     relevance += (1 - relevance) * context
     return Concept(
         weight=float(compute_idf(matches.sum())) * (coherence + 0.05) ** COHERENCE_EXPONENT,

@@ -25,6 +25,8 @@ from manhal.search.vocabulary import Vocabulary
 MIN_QUOTATION_WORD_COUNT = 4
 PERSONAL_TEXT_WEIGHT = 0.35
 SITUATION_COUNT = 4
+# Stemming merges senses ("universe", "universal"), so the typed form is the stronger match.
+EXACT_WORD_WEIGHT = 0.15
 
 
 @dataclass(frozen=True)
@@ -74,12 +76,16 @@ class SearchEngine:
         matches = self._matcher.rank_situations(words, language, SITUATION_COUNT)
         if not is_quotation and is_personal(query, matches, best_coverage):
             pool_scores = apply_feedback(
-                self._model, self.layout, coverage * self.layout.is_in_pool
+                self._model, self.layout, query, coverage * self.layout.is_in_pool
             )
             scores = score_situation_verses(self._library, matches)
             scores += PERSONAL_TEXT_WEIGHT * pool_scores * self.layout.is_in_pool
             return Ranking(scores, [], True, term_ids)
-        scores = apply_feedback(self._model, self.layout, coverage)
+        if query.has_single_stem:
+            analyzer = query.vocabulary.analyzer
+            word = next(word for word in words if analyzer.get_term(word) in query.stems)
+            coverage[self._phrases.find_word_verses(word, language)] *= 1 + EXACT_WORD_WEIGHT
+        scores = apply_feedback(self._model, self.layout, query, coverage)
         quoted_verses.sort(key=lambda verse: -scores[verse])
         if not is_answerable(concepts, best_coverage):
             scores = np.zeros_like(scores)

@@ -24,6 +24,10 @@ MIN_COGNATE_LENGTH = 5
 # Each holds a relevance for every verse, about 25 kB.
 CACHED_CONCEPT_COUNT = 1024
 
+# The passage supplies the stems that a verse lacks, which a query of one stem does not need.
+PASSAGE_WEIGHT = 0.3
+SINGLE_STEM_PASSAGE_WEIGHT = 0.1
+
 
 def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict[int, float]:
     """English has the most texts, so a modern word reaches more verses through its translation."""
@@ -56,16 +60,21 @@ class QueryExpander:
 
     def expand_query(self, query: Query) -> list[Concept]:
         equivalents = dict(zip(query.stems, self._thesaurus.find_equivalents(query), strict=True))
+        passage_weight = SINGLE_STEM_PASSAGE_WEIGHT if query.has_single_stem else PASSAGE_WEIGHT
         return [
-            self._get_concept(stem, query.language, tuple(item.items()))
+            self._get_concept(stem, query.language, tuple(item.items()), passage_weight)
             for stem, item in equivalents.items()
         ]
 
     def _build_concept(
-        self, stem: str, language: Language, equivalents: tuple[tuple[tuple[int, ...], float], ...]
+        self,
+        stem: str,
+        language: Language,
+        equivalents: tuple[tuple[tuple[int, ...], float], ...],
+        passage_weight: float,
     ) -> Concept:
         variants = self._weigh_variants(stem, language)
-        return expand_stem(self._model, self._layout, variants, dict(equivalents))
+        return expand_stem(self._model, self._layout, variants, dict(equivalents), passage_weight)
 
     def _weigh_variants(self, stem: str, language: Language) -> dict[int, float]:
         vocabulary = self._vocabularies[language]

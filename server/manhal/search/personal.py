@@ -28,6 +28,8 @@ GENERAL_SITUATION_ID = "struggling"
 GENERAL_EVIDENCE = 0.4
 EVIDENCE_EXPONENT = 2
 RANK_DECAY = 0.92
+# Weaker matches are not scaled up to 1, so that the query's own words decide more.
+FULL_SCORE = 1.0
 
 
 def is_personal(query: Query, matches: list[SituationMatch], best_coverage: float) -> bool:
@@ -59,5 +61,5 @@ def score_situation_verses(library: Library, matches: list[SituationMatch]) -> F
         verses = [VERSE_INDEXES[key] for key in library.situations[match.situation_id].verse_keys]
         weight = match.evidence**EVIDENCE_EXPONENT
         scores[verses] += weight * RANK_DECAY ** np.arange(len(verses))
-    scores /= scores.max()
+    scores /= max(scores.max(), FULL_SCORE)
     return scores

@@ -29,6 +29,10 @@ class Query:
     def language(self) -> Language:
         return self.vocabulary.analyzer.language
 
+    @property
+    def has_single_stem(self) -> bool:
+        return len(set(self.stems)) == 1
+
 
 def parse_query(text: str, vocabulary: Vocabulary) -> Query:
     analyzer = vocabulary.analyzer

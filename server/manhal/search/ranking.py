@@ -25,11 +25,15 @@ FUNCTION_PAIR_WEIGHT = 0.1
 MIN_EVIDENCE = 0.32
 
 FEEDBACK_VERSE_COUNT = 8
+# One stem names a subject with many verses, where a question has few answers.
+SINGLE_STEM_FEEDBACK_VERSE_COUNT = 20
 FEEDBACK_SHARPNESS = 4
 # A longer verse is more often a complete statement.
 LENGTH_WEIGHT = 0.04
 # Among equal matches, people expect the well-known verse.
 FAMILIAR_WEIGHT = 0.05
+# Pool verses have notes and tags in every language, which inflates their term frequencies.
+POOL_PENALTY = 0.04
 
 CANDIDATE_COUNT = 150
 MIN_RELATIVE_SCORE = 0.25
@@ -57,14 +61,18 @@ def is_answerable(concepts: list[Concept], best_coverage: float) -> bool:
     return best_coverage * math.sqrt(recognition) >= MIN_EVIDENCE
 
 
-def apply_feedback(model: SearchModel, layout: VerseLayout, coverage: FloatArray) -> FloatArray:
+def apply_feedback(
+    model: SearchModel, layout: VerseLayout, query: Query, coverage: FloatArray
+) -> FloatArray:
     """Raise the verses that resemble the best matches. The best score becomes 1."""
     if not coverage.any():
         return coverage
     scores: FloatArray = coverage / coverage.max()
-    best = find_top_indexes(scores, FEEDBACK_VERSE_COUNT)
+    count = SINGLE_STEM_FEEDBACK_VERSE_COUNT if query.has_single_stem else FEEDBACK_VERSE_COUNT
+    best = find_top_indexes(scores, count)
     scores += score_similarity(model, best, scores[best] ** FEEDBACK_SHARPNESS)
     scores *= 1 + LENGTH_WEIGHT * layout.standardized_lengths + FAMILIAR_WEIGHT * layout.is_familiar
+    scores *= 1 - POOL_PENALTY * layout.is_in_pool
     scores /= scores.max()
     return scores
 

@@ -16,6 +16,8 @@ PAIR_WEIGHT = 0.3
 # Shared among a stem's trigrams, which match the inflections that stemming misses.
 TRIGRAMS_WEIGHT = 0.5
 IDF_EXPONENT = 2
+# "Sick" is the whole name of one situation, and only part of "a sick child".
+WHOLE_NAME_EVIDENCE = 0.3
 
 
 def extract_features(words: list[str], analyzer: Analyzer) -> dict[str, float]:
@@ -37,6 +39,10 @@ def extract_features(words: list[str], analyzer: Analyzer) -> dict[str, float]:
 class SituationFeatures:
     def __init__(self, situations: list[SituationText], analyzer: Analyzer) -> None:
         self._analyzer = analyzer
+        self._name_stems = [
+            set(analyzer.stem_content_words(analyzer.split_words(situation.name)))
+            for situation in situations
+        ]
         self._rows: dict[str, int] = {}
         rows: list[int] = []
         columns: list[int] = []
@@ -68,4 +74,7 @@ class SituationFeatures:
         features = extract_features(words, self._analyzer)
         known = [feature for feature in features if feature in self._rows]
         rows = np.array([self._rows[feature] for feature in known], np.int32)
-        return sum_rows(self._weights, rows, np.array([features[feature] for feature in known]))
+        evidence = sum_rows(self._weights, rows, np.array([features[feature] for feature in known]))
+        is_named = [bool(stems) and stems <= features.keys() for stems in self._name_stems]
+        evidence[is_named] += WHOLE_NAME_EVIDENCE
+        return evidence

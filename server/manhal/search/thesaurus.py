@@ -8,9 +8,9 @@ from manhal.search.index.sources import read_glossary, read_synonyms
 from manhal.search.query import Query
 from manhal.search.vocabulary import Vocabulary
 
-SYNONYM_WEIGHT = 0.4
+SYNONYM_WEIGHT = 0.3
 GLOSSARY_NAME_WEIGHT = 0.7
-TRANSLATION_WEIGHT = 0.8
+TRANSLATION_WEIGHT = 1.0
 MAX_EXPRESSION_LENGTH = 3
 
 Equivalents = dict[tuple[int, ...], float]

@@ -102,3 +102,9 @@ def test_any_text_gives_distinct_verse_keys(search_service, query, language):
 
     assert all(map(is_verse_key, keys))
     assert len(keys) == len(set(keys))
+
+
+def test_single_word_prefers_verses_with_its_typed_form(find_keys, corpus):
+    keys = find_keys("believing", limit=3)
+
+    assert all("believing" in corpus.quran.get_translation(key, Language.EN) for key in keys)

@@ -18,6 +18,9 @@ TRIGRAMS_WEIGHT = 0.5
 IDF_EXPONENT = 2
 # "Sick" is the whole name of one situation, and only part of "a sick child".
 WHOLE_NAME_EVIDENCE = 0.3
+# In "my friend died and I am sad", the cause is more specific than the feeling.
+FEELING_WEIGHT = 0.75
+MIN_CAUSE_STEM_COUNT = 3
 
 
 def extract_features(words: list[str], analyzer: Analyzer) -> dict[str, float]:
@@ -26,6 +29,13 @@ def extract_features(words: list[str], analyzer: Analyzer) -> dict[str, float]:
     terms = list(map(analyzer.get_term, words))
     stems = [term for term in terms if not term.startswith(FUNCTION_TERM_PREFIX)]
     features = dict.fromkeys(stems, 1.0)
+    for word, term in zip(words, terms, strict=True):
+        if (
+            word in analyzer.feeling_words
+            and term in features
+            and len(stems) >= MIN_CAUSE_STEM_COUNT
+        ):
+            features[term] = FEELING_WEIGHT
     for first, second in pairwise(terms):
         if first in stems or second in stems:
             features[f"{first} {second}"] = PAIR_WEIGHT

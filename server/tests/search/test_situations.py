@@ -37,3 +37,11 @@ def test_two_worries_both_match(matcher):
 @pytest.mark.parametrize("text", ["", "?!", "qwrtp zxcvb", "the and of"])
 def test_text_without_a_situation_matches_nothing(matcher, text):
     assert match_ids(matcher, text) == []
+
+
+def test_whole_name_of_a_situation_outranks_part_of_another(matcher):
+    assert match_ids(matcher, "saya sakit", Language.ID)[0] == "illness"
+
+
+def test_cause_outranks_the_feeling(matcher):
+    assert match_ids(matcher, "توفي صديقي وأنا حزين على فراقه", Language.AR)[0] == "bereavement"

@@ -30,6 +30,8 @@ class QueryWords(ApiModel):
     first_person: str
     question: str
     feeling: str
+    # Words that say how long something has lasted, and not what it is.
+    duration: str
     first_person_suffixes: str
     honorifics: list[str]
 
@@ -46,6 +48,7 @@ class Analyzer:
         self.first_person_words = frozenset(folding.split_words(query_words.first_person))
         self.question_words = frozenset(folding.split_words(query_words.question))
         self.feeling_words = frozenset(folding.split_words(query_words.feeling))
+        self.duration_words = frozenset(folding.split_words(query_words.duration))
         self.first_person_suffixes = tuple(folding.split_words(query_words.first_person_suffixes))
         self._honorifics = [" ".join(folding.split_words(text)) for text in query_words.honorifics]
 

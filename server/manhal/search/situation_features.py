@@ -25,7 +25,11 @@ MIN_CAUSE_STEM_COUNT = 3
 
 def extract_features(words: list[str], analyzer: Analyzer) -> dict[str, float]:
     """Return the weights of the stems, their trigrams and the adjacent pairs in `words`."""
-    words = [word for word in words if word not in analyzer.framing_words]
+    words = [
+        word
+        for word in words
+        if word not in analyzer.framing_words and word not in analyzer.duration_words
+    ]
     terms = list(map(analyzer.get_term, words))
     stems = [term for term in terms if not term.startswith(FUNCTION_TERM_PREFIX)]
     features = dict.fromkeys(stems, 1.0)

@@ -25,6 +25,7 @@ from manhal.generation.grounding import ReaderProfile
 from manhal.quota.reservation import Reservation, reserve_ai_call
 
 CATEGORIES = {AnswerKind.CRISIS: ChatCategory.CRISIS, AnswerKind.RULING: ChatCategory.RULING}
+MAX_INLINE_MESSAGE_LENGTH = 300
 
 logger = structlog.get_logger()
 
@@ -84,12 +85,19 @@ async def stream_events(
     yield DoneEvent(category=CATEGORIES.get(context.retrieval.kind, ChatCategory.GUIDANCE))
 
 
+async def retrieve_verses(dependencies: Dependencies, request: ChatRequest) -> Retrieval:
+    """A thread contends for the interpreter lock, so only a long search is worth one."""
+    if request.history or len(request.message) > MAX_INLINE_MESSAGE_LENGTH:
+        return await asyncio.to_thread(dependencies.chat_retriever.retrieve_verses, request)
+    return dependencies.chat_retriever.retrieve_verses(request)
+
+
 @asynccontextmanager
 async def open_answer(
     dependencies: Dependencies, user_id: UUID, zone: ZoneInfo, request: ChatRequest
 ) -> AsyncIterator[AsyncIterator[ChatEvent]]:
     """Search and reserve first, so that a 429 precedes the stream. A crisis reply is free."""
-    retrieval = await asyncio.to_thread(dependencies.chat_retriever.retrieve_verses, request)
+    retrieval = await retrieve_verses(dependencies, request)
     context = build_context(request, retrieval)
     if retrieval.kind == AnswerKind.CRISIS:
         yield stream_events(dependencies, context, reservation=None)

@@ -1,5 +1,3 @@
-import asyncio
-
 from fastapi import APIRouter
 
 from manhal.auth.current_user import CurrentUser
@@ -14,7 +12,6 @@ async def search_verses(
     request: SearchRequest, _user: CurrentUser, dependencies: AppDependencies
 ) -> SearchResponse:
     """Return the verses that match a query, best first. A search costs no AI call."""
-    results = await asyncio.to_thread(
-        dependencies.search.search, request.query, request.language, request.limit
-    )
+    # On the event loop: a thread would contend for the interpreter lock and slow every request.
+    results = dependencies.search.search(request.query, request.language, request.limit)
     return SearchResponse(results=results)

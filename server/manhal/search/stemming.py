@@ -82,7 +82,7 @@ class AffixStemmer:
 def create_stemmer(language: Language, folding: Folding) -> Callable[[str], str]:
     if language in AFFIX_RULES:
         return AffixStemmer(AFFIX_RULES[language], folding).stem_word
-    # A cache size of 0 keeps users' words out of process memory.
+    # A cache size of 0 keeps the words of worries out of process memory.
     stem_word: Callable[[str], str] = Stemmer.Stemmer(SNOWBALL_ALGORITHMS[language], 0).stemWord
     return stem_word
 

@@ -61,7 +61,7 @@ def compute_idf(frequencies: FloatArray) -> FloatArray:
 
 def compute_dot_products(vectors: FloatArray, vector: FloatArray) -> FloatArray:
     # `@` would start BLAS threads, which stall when the cores are busy.
-    products: FloatArray = np.einsum("ij,j->i", vectors, vector, dtype=np.float32)
+    products: FloatArray = np.vecdot(vectors, vector.astype(np.float32))
     return products
 
 

@@ -39,6 +39,8 @@ CANDIDATE_COUNT = 150
 MIN_RELATIVE_SCORE = 0.25
 ADJACENCY_PENALTY = 0.5
 ADJACENCY_DECAY = 0.6
+# What remains of a verse's score at each distance from a selected verse.
+ADJACENCY_FACTORS = 1 - ADJACENCY_PENALTY * ADJACENCY_DECAY ** np.arange(-1, 24)
 
 
 def score_coverage(query: Query, concepts: list[Concept]) -> FloatArray:
@@ -82,12 +84,13 @@ def select_verses(scores: FloatArray, layout: VerseLayout, limit: int) -> list[i
     candidates = find_top_indexes(scores, CANDIDATE_COUNT)
     candidates = candidates[scores[candidates] >= MIN_RELATIVE_SCORE * scores.max()]
     remaining = scores[candidates]
-    surahs = layout.surah_indexes[candidates]
+    # Verses of different surahs are as far apart as the table reaches.
+    positions = candidates + len(ADJACENCY_FACTORS) * layout.surah_indexes[candidates]
+    factors = ADJACENCY_FACTORS.take(np.abs(positions[:, None] - positions), mode="clip")
     selected = []
     for _ in range(min(limit, len(candidates))):
         best = remaining.argmax()
         selected.append(int(candidates[best]))
-        distances = np.maximum(np.abs(candidates - candidates[best]) - 1, 0)
-        remaining *= 1 - ADJACENCY_PENALTY * (surahs == surahs[best]) * ADJACENCY_DECAY**distances
+        remaining *= factors[best]
         remaining[best] = -np.inf
     return selected

@@ -8,12 +8,13 @@ from manhal.corpus.identifiers import Language
 from manhal.corpus.verse_keys import VERSE_INDEXES, VERSE_KEYS
 from manhal.search.engine import SearchEngine
 from manhal.search.index.cache import ensure_model
-from manhal.search.index.model import load_model
+from manhal.search.index.displayed_words import ARABIC_TEXT_INDEX, EDITION_TEXT_INDEXES
+from manhal.search.index.model import SearchModel, load_model
 from manhal.search.references import ReferenceResolver
 from manhal.search.schemas import SearchResult
 from manhal.search.settings import SearchSettings
 from manhal.search.situations import SituationMatcher
-from manhal.search.snippets import cut_snippet, find_matched_words
+from manhal.search.snippets import WordMatcher, cut_snippet
 
 
 @dataclass(frozen=True)
@@ -39,9 +40,12 @@ class SearchService:
         return ReferenceResolver(self._corpus)
 
     @cached_property
+    def _model(self) -> SearchModel:
+        return load_model(ensure_model(self._corpus.directory, self._settings.index_directory))
+
+    @cached_property
     def _engine(self) -> SearchEngine:
-        directory = ensure_model(self._corpus.directory, self._settings.index_directory)
-        return SearchEngine(self._corpus, load_model(directory), self._matcher)
+        return SearchEngine(self._corpus, self._model, self._matcher)
 
     def warm_up(self) -> None:
         """Load every part, building the index first if it is stale."""
@@ -50,7 +54,8 @@ class SearchService:
 
     def search(self, query: str, language: Language, limit: int) -> list[SearchResult]:
         verse_keys, term_ids = self._find_matches(query, language, limit, is_pool_only=False)
-        return [self._build_result(key, language, term_ids) for key in verse_keys]
+        matcher = WordMatcher(self._model, term_ids)
+        return [self._build_result(key, language, matcher) for key in verse_keys]
 
     def find_verse_keys(
         self, query: str, language: Language, limit: int, *, is_pool_only: bool = False
@@ -91,15 +96,17 @@ class SearchService:
         return [VERSE_KEYS[verse] for verse in verses], ranking.term_ids
 
     def _build_result(
-        self, verse_key: str, language: Language, term_ids: frozenset[int]
+        self, verse_key: str, language: Language, matcher: WordMatcher
     ) -> SearchResult:
-        quran = self._corpus.quran
-        vocabularies = self._engine.vocabularies
-        translation = quran.get_translation(verse_key, language)
-        translation_words = find_matched_words(translation, vocabularies[language], term_ids)
-        common_spelling = quran.search_spelling[VERSE_INDEXES[verse_key]]
-        arabic_words = find_matched_words(common_spelling, vocabularies[Language.AR], term_ids)
-        matched_words = list(dict.fromkeys(translation_words + arabic_words))
-        text = quran.get_arabic(verse_key) if language == Language.AR else translation
-        snippet = cut_snippet(text, vocabularies[language], matched_words)
-        return SearchResult(verse_key=verse_key, snippet=snippet, matched_words=matched_words)
+        quran, verse = self._corpus.quran, VERSE_INDEXES[verse_key]
+        translation_words = matcher.find_matched_words(EDITION_TEXT_INDEXES[language], verse)
+        arabic_words = matcher.find_matched_words(ARABIC_TEXT_INDEX, verse)
+        if language == Language.AR:
+            text, positions = quran.get_arabic(verse_key), arabic_words.values()
+        else:
+            text, positions = quran.get_translation(verse_key, language), translation_words.values()
+        return SearchResult(
+            verse_key=verse_key,
+            snippet=cut_snippet(text, min(positions, default=0)),
+            matched_words=list(translation_words | arabic_words),
+        )

@@ -1,47 +1,42 @@
-"""Cuts the part of a verse that shows why it matched."""
+"""Finds the words of a verse that matched, and cuts the part that shows them."""
 
-from collections.abc import Container
-from functools import lru_cache
+import numpy as np
 
-from manhal.search.vocabulary import Vocabulary
+from manhal.corpus.verse_keys import VERSE_KEYS
+from manhal.search.arrays import get_row
+from manhal.search.index.model import SearchModel
 
 MAX_WORD_COUNT = 40
 LEADING_WORD_COUNT = 8
-CACHED_WORD_COUNT = 16_384
-CACHED_TEXT_COUNT = 16_384
 ELLIPSIS = "…"
 
-# A folded word, and the id of its term if the index has one.
-WordTerm = tuple[str, int | None]
+
+class WordMatcher:
+    """Matches the displayed texts against the terms of one query."""
+
+    def __init__(self, model: SearchModel, term_ids: frozenset[int]) -> None:
+        self._model = model
+        self._is_matched_term = np.zeros(len(model.term_frequencies), bool)
+        self._is_matched_term[list(term_ids)] = True
+
+    def find_matched_words(self, text_index: int, verse: int) -> dict[str, int]:
+        """Return the matching folded words in reading order, each with its first position."""
+        model = self._model
+        word_ids, positions = get_row(model.word_positions, text_index * len(VERSE_KEYS) + verse)
+        is_match = self._is_matched_term[model.word_term_ids[word_ids]]
+        words = map(self._get_word, word_ids[is_match].tolist())
+        return dict(zip(words, positions[is_match].tolist(), strict=True))
+
+    def _get_word(self, word_id: int) -> str:
+        start, end = self._model.word_offsets[word_id : word_id + 2].tolist()
+        return self._model.word_text[start:end].tobytes().decode()
 
 
-@lru_cache(maxsize=CACHED_TEXT_COUNT)
-def find_word_terms(text: str, vocabulary: Vocabulary) -> tuple[WordTerm, ...]:
-    words = dict.fromkeys(vocabulary.analyzer.split_words(text))
-    return tuple(find_word_term(word, vocabulary) for word in words)
-
-
-@lru_cache(maxsize=CACHED_WORD_COUNT)
-def find_word_term(word: str, vocabulary: Vocabulary) -> WordTerm:
-    return word, vocabulary.term_ids.get(vocabulary.analyzer.get_term(word))
-
-
-def find_matched_words(text: str, vocabulary: Vocabulary, term_ids: Container[int]) -> list[str]:
-    """Return the distinct folded words of `text` whose terms are among `term_ids`."""
-    return [word for word, term_id in find_word_terms(text, vocabulary) if term_id in term_ids]
-
-
-def cut_snippet(text: str, vocabulary: Vocabulary, matched_words: list[str]) -> str:
-    """Return `text`, or an excerpt from just before its first match, marked with ellipses."""
-    words = text.split(" ")
+def cut_snippet(text: str, match_position: int) -> str:
+    """Return `text`, or an excerpt from just before `match_position`, marked with ellipses."""
+    words = text.split()
     if len(words) <= MAX_WORD_COUNT:
         return text
-    split_words = vocabulary.analyzer.split_words
-    matches = (
-        index
-        for index, word in enumerate(words if matched_words else [])
-        if any(part in matched_words for part in split_words(word))
-    )
-    start = min(max(next(matches, 0) - LEADING_WORD_COUNT, 0), len(words) - MAX_WORD_COUNT)
+    start = min(max(match_position - LEADING_WORD_COUNT, 0), len(words) - MAX_WORD_COUNT)
     end = start + MAX_WORD_COUNT
     return ELLIPSIS * (start > 0) + " ".join(words[start:end]) + ELLIPSIS * (end < len(words))

@@ -43,6 +43,11 @@ class SearchModel:
     # The folded texts of `PhraseFinder` in UTF-8, and where each verse of each text starts.
     phrase_text: NDArray[np.uint8]
     phrase_offsets: IntArray
+    # The fields of `DisplayedWords`, with the words in UTF-8 and where each starts.
+    word_text: NDArray[np.uint8]
+    word_offsets: IntArray
+    word_term_ids: IntArray
+    word_positions: csr_array
 
 
 SPARSE_FIELD_NAMES = {field.name for field in fields(SearchModel) if field.type is csr_array}

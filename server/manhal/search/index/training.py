@@ -14,6 +14,7 @@ from manhal.search.analyzer import FUNCTION_TERM_PREFIX, Analyzer, load_analyzer
 from manhal.search.arabic import compute_key_costs
 from manhal.search.arrays import compute_squared_row_norms
 from manhal.search.index import sources, weighting
+from manhal.search.index.displayed_words import index_displayed_words
 from manhal.search.index.model import SearchModel
 from manhal.search.index.sources import Field
 from manhal.search.index.tokens import Tokenizer, Tokens
@@ -100,6 +101,10 @@ def train_model(corpus: Corpus) -> SearchModel:
     progress.update()
     arabic_keys, arabic_key_terms = index_arabic_keys(tokens[Language.AR].term_ids)
     phrase_verses = fold_phrase_texts(corpus.quran, analyzers[Language.AR].split_words)
+    displayed = index_displayed_words(
+        corpus.quran, analyzers, {language: item.term_ids for language, item in tokens.items()}
+    )
+    encoded_words = [word.encode() for word in displayed.words]
     progress.update()
     progress.close()
     return SearchModel(
@@ -120,4 +125,8 @@ def train_model(corpus: Corpus) -> SearchModel:
         arabic_key_terms=arabic_key_terms,
         phrase_text=np.frombuffer(b"".join(phrase_verses), np.uint8),
         phrase_offsets=np.array([0, *accumulate(map(len, phrase_verses))]),
+        word_text=np.frombuffer(b"".join(encoded_words), np.uint8),
+        word_offsets=np.array([0, *accumulate(map(len, encoded_words))], np.int32),
+        word_term_ids=np.array(displayed.term_ids, np.int32),
+        word_positions=displayed.positions,
     )

@@ -6,7 +6,6 @@ import sys
 import uvicorn
 from pydantic import ValidationError
 
-from manhal.database.migration import upgrade_database
 from manhal.database.settings import DatabaseSettings
 from manhal.dependencies import build_dependencies
 from manhal.environment import describe_invalid_variables
@@ -18,6 +17,9 @@ from manhal.settings import Settings
 
 
 def migrate_database(_arguments: argparse.Namespace) -> None:
+    # Alembic is slow to import, and the other commands do not need it.
+    from manhal.database.migration import upgrade_database
+
     upgrade_database(DatabaseSettings().sqlalchemy_url)
 
 

@@ -1,7 +1,8 @@
 export { AiLabel } from './AiLabel';
 export { AppText, type AppTextProps } from './AppText';
 export { BrandMark } from './BrandMark';
-export { Button, type ControlVariant } from './Button';
+export { Button } from './Button';
+export type { ControlVariant } from './ButtonBase';
 export { CalendarGrid } from './CalendarGrid';
 export { Card } from './Card';
 export { Celebration } from './Celebration';

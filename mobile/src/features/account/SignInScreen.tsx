@@ -1,9 +1,9 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText, BrandMark, Button, HeroCard, Notice, Row, Screen } from '@/components';
+import { AppText, BrandMark, Button, HeroCard, Notice, Screen } from '@/components';
+import { LegalLinks } from '@/features/privacy';
 import { useSession } from '@/features/session';
 import { spacing } from '@/theme';
 
@@ -17,7 +17,6 @@ const GUEST_BENEFITS: Benefit[] = ['noAccount', 'onPhone', 'private'];
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
-  const router = useRouter();
   const isAppleAvailable = useIsAppleAvailable();
   const continueAsGuest = useContinueAsGuest();
   // The session names an account here only after a 401.
@@ -49,22 +48,7 @@ export function SignInScreen(): ReactElement {
         <AppText align="center">{t(`account.${variant}.message`)}</AppText>
       </HeroCard>
       <BenefitList benefits={isAppleAvailable === false ? GUEST_BENEFITS : ACCOUNT_BENEFITS} />
-      <Row justify="center" gap="none" wrap>
-        <Button
-          isCompact
-          variant="plain"
-          label={t('legal.terms.title')}
-          onPress={() => router.push('/terms')}
-          testID="open-terms"
-        />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('legal.privacy.title')}
-          onPress={() => router.push('/privacy')}
-          testID="open-privacy"
-        />
-      </Row>
+      <LegalLinks />
     </Screen>
   );
 }

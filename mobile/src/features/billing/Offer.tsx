@@ -1,8 +1,8 @@
-import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Column, Notice, Row } from '@/components';
+import { LegalLinks } from '@/features/privacy';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services';
 
@@ -15,7 +15,6 @@ export function Offer({ storeAction }: { storeAction: StoreAction }): ReactEleme
   const { t } = useTranslation();
   const { billing } = useServices();
   const isOnline = useIsOnline();
-  const router = useRouter();
 
   return (
     <Column gap="sm">
@@ -35,20 +34,7 @@ export function Offer({ storeAction }: { storeAction: StoreAction }): ReactEleme
             testID="restore"
           />
         )}
-        <Button
-          isCompact
-          variant="plain"
-          label={t('billing.terms')}
-          onPress={() => router.push('/terms')}
-          testID="paywall-terms"
-        />
-        <Button
-          isCompact
-          variant="plain"
-          label={t('billing.privacy')}
-          onPress={() => router.push('/privacy')}
-          testID="paywall-privacy"
-        />
+        <LegalLinks />
       </Row>
     </Column>
   );

@@ -29,6 +29,12 @@ test('Nastaliq gets room for tall letters without moving its neighbours', () => 
   expect(screen.getByText('کھینچ')).toHaveStyle({ paddingTop: 12, marginTop: -12 });
 });
 
+test('a number under an Urdu interface uses the Latin font', () => {
+  renderIn('ur', <AppText>2:255</AppText>);
+
+  expect(screen.getByText('2:255')).toHaveStyle({ fontFamily: 'Inter_400Regular' });
+});
+
 test('English text stays left-to-right under an Urdu interface', () => {
   renderIn('ur', <AppText language="en">Peace</AppText>);
 

@@ -37,7 +37,11 @@ const styles = StyleSheet.create({
     minHeight: 54,
     maxWidth: '100%',
     paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.sm,
+  },
+  compact: {
+    minHeight: MIN_TARGET_SIZE,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
   },
-  compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg },
 });

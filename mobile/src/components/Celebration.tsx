@@ -41,7 +41,7 @@ interface CelebrationProps {
 export function Celebration({ icon, ...props }: CelebrationProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Dialog illustration={<OpeningBadge icon={icon} />} {...props}>
+    <Dialog banner={<OpeningBadge icon={icon} />} {...props}>
       <Button
         label={t('common.alhamdulillah')}
         onPress={props.onClose}

@@ -25,9 +25,9 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactElement {
       isVisible={props.isVisible}
       title={props.title}
       message={props.message}
+      banner={props.error && <Notice isError message={props.error} />}
       onClose={props.onCancel}
     >
-      {props.error && <Notice isError message={props.error} />}
       <Button
         variant={props.isDestructive ? 'danger' : 'primary'}
         label={props.confirmLabel}

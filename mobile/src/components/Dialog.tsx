@@ -11,9 +11,10 @@ interface DialogProps {
   isVisible: boolean;
   title: string;
   message: string;
-  illustration?: ReactNode;
+  /** Shown above the title. */
+  banner?: ReactNode;
   onClose(): void;
-  /** The buttons. */
+  /** The buttons, which stay in view while the text scrolls. */
   children: ReactNode;
 }
 
@@ -21,7 +22,7 @@ export function Dialog({
   isVisible,
   title,
   message,
-  illustration,
+  banner,
   onClose,
   children,
 }: DialogProps): ReactElement {
@@ -30,7 +31,7 @@ export function Dialog({
     <Overlay isVisible={isVisible} label={title} position="center" onClose={onClose}>
       <View style={styles.dialog}>
         <ScrollView contentContainerStyle={styles.content}>
-          {illustration}
+          {banner}
           <Column gap="sm">
             <AppText role="heading" variant="heading" size={20} align="center">
               {title}
@@ -39,8 +40,10 @@ export function Dialog({
               {message}
             </AppText>
           </Column>
-          <Column gap="sm">{children}</Column>
         </ScrollView>
+        <Column gap="sm" style={styles.buttons}>
+          {children}
+        </Column>
       </View>
     </Overlay>
   );
@@ -49,11 +52,13 @@ export function Dialog({
 const useStyles = createStyles((colors) => ({
   dialog: {
     flexShrink: 1,
+    overflow: 'hidden',
     margin: spacing.xxl,
     borderRadius: radius.hero,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.background,
   },
-  content: { gap: spacing.xl, padding: spacing.xxl },
+  content: { gap: spacing.xl, padding: spacing.xxl, paddingBottom: spacing.sm },
+  buttons: { padding: spacing.xxl, paddingTop: spacing.md },
 }));

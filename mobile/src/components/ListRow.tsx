@@ -33,7 +33,7 @@ function RowContent({
     <>
       {icon && <Icon name={icon} size={18} color={isDestructive ? 'danger' : 'secondaryText'} />}
       <Column gap="none" fill>
-        <Row wrap gap="md" justify="space-between" style={styles.heading}>
+        <Row wrap gap="none" justify="space-between" style={styles.heading}>
           <AppText variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
             {label}
           </AppText>
@@ -110,7 +110,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 58,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.sm + 2,
   },
-  heading: { rowGap: 0 },
+  heading: { columnGap: spacing.md },
 });

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { createStyles, radius, spacing } from '@/theme';
+import { useLanguage } from '@/i18n';
+import { createStyles, getFontStyle, MAX_FONT_SCALE, radius, spacing } from '@/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -28,15 +30,20 @@ export function Notice({
   testID,
 }: NoticeProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const { lineHeight = 0 } = getFontStyle(title ? 'smallStrong' : 'small', useLanguage());
+  const firstLineHeight = lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   useAnnouncement(isError ? message : undefined);
   return (
     <Column role={isError ? 'alert' : undefined} style={styles.notice} testID={testID}>
-      <Row gap="md">
-        <Icon
-          name={icon ?? (isError ? 'alert-circle' : 'info')}
-          size={18}
-          color={isError ? 'danger' : 'secondaryText'}
-        />
+      <Row gap="md" align="flex-start">
+        <Column justify="center" style={{ height: firstLineHeight }}>
+          <Icon
+            name={icon ?? (isError ? 'alert-circle' : 'info')}
+            size={18}
+            color={isError ? 'danger' : 'secondaryText'}
+          />
+        </Column>
         <Column gap="none" fill>
           {title && <AppText variant="smallStrong">{title}</AppText>}
           <AppText variant="small" color="secondaryText">

@@ -17,7 +17,7 @@ interface OptionCardProps {
   icon?: IconName;
   isSelected: boolean;
   isDisabled?: boolean;
-  /** For a cell of a grid: smaller text and no check mark. */
+  /** For a cell of a grid: no check mark, and smaller text beside an icon. */
   isCompact?: boolean;
   onPress(): void;
   style?: StyleProp<ViewStyle>;
@@ -50,7 +50,7 @@ export function OptionCard({
       {props.icon && <Icon name={props.icon} size={isCompact ? 18 : 20} color={color} />}
       <Column gap="none" align="flex-start" fill>
         <AppText
-          variant={isCompact ? 'smallStrong' : 'bodyStrong'}
+          variant={isCompact && props.icon ? 'smallStrong' : 'bodyStrong'}
           color={color}
           language={props.labelLanguage}
         >

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Language } from '@/i18n';
 
@@ -41,7 +41,7 @@ export function OptionList<Value>(props: OptionListProps<Value>): ReactElement {
           isSelected={props.selectedValues.includes(value)}
           isCompact={isGrid}
           onPress={() => props.onSelect(value)}
-          style={{ flexGrow: 1, flexBasis: isGrid ? '45%' : '100%' }}
+          style={isGrid ? styles.cell : styles.row}
           testID={`option-${String(value)}`}
           {...option}
         />
@@ -49,3 +49,9 @@ export function OptionList<Value>(props: OptionListProps<Value>): ReactElement {
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // maxWidth keeps the last cell of an odd count in its column.
+  cell: { flexGrow: 1, flexBasis: '45%', maxWidth: '49%' },
+  row: { flexBasis: '100%' },
+});

@@ -58,7 +58,10 @@ export function Screen({
       {props.bottomBar}
       {props.footer && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
-          <Column gap="sm" style={[styles.footer, { backgroundColor: colors.tabBar }]}>
+          <Column
+            gap="sm"
+            style={[styles.footer, { backgroundColor: colors.tabBar, borderColor: colors.border }]}
+          >
             {props.footer}
           </Column>
         </KeyboardStickyView>
@@ -76,5 +79,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xxxl,
   },
-  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md },
+  footer: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md, borderTopWidth: 1 },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useGoBack } from '@/hooks/useGoBack';
+import type { Language } from '@/i18n';
 import { MIN_TARGET_SIZE, SCREEN_MARGIN, spacing } from '@/theme';
 
 import { AppText } from './AppText';
@@ -15,8 +16,15 @@ interface HeaderProps {
   actions?: ReactNode;
 }
 
+interface ScreenHeaderProps extends HeaderProps {
+  /** The language of the title, when it is not the interface's. */
+  titleLanguage?: Language;
+  titleLineCount?: number;
+  onBack?: () => void;
+}
+
 /** The header of a pushed screen. */
-export function ScreenHeader(props: HeaderProps & { onBack?: () => void }): ReactElement {
+export function ScreenHeader(props: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const goBack = useGoBack();
 
@@ -33,7 +41,8 @@ export function ScreenHeader(props: HeaderProps & { onBack?: () => void }): Reac
           role="heading"
           variant="heading"
           align="center"
-          numberOfLines={2}
+          language={props.titleLanguage}
+          numberOfLines={props.titleLineCount ?? 2}
           maxFontSizeMultiplier={1.4}
         >
           {props.title}

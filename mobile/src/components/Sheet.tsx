@@ -15,10 +15,19 @@ interface SheetProps {
   title: string;
   onClose(): void;
   children: ReactNode;
+  /** Fixed below the content. */
+  footer?: ReactNode;
   testID?: string;
 }
 
-export function Sheet({ isVisible, title, onClose, children, testID }: SheetProps): ReactElement {
+export function Sheet({
+  isVisible,
+  title,
+  onClose,
+  children,
+  footer,
+  testID,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -37,6 +46,7 @@ export function Sheet({ isVisible, title, onClose, children, testID }: SheetProp
             {children}
           </Column>
         </ScrollView>
+        {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </Overlay>
   );
@@ -48,7 +58,14 @@ const useStyles = createStyles((colors) => ({
     borderTopStartRadius: radius.hero,
     borderTopEndRadius: radius.hero,
     backgroundColor: colors.background,
+    boxShadow: `0 -1px 0 ${colors.border}`,
   },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.lg, paddingBottom: spacing.sm },
   content: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
+  footer: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

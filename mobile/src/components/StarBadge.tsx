@@ -23,7 +23,11 @@ export function StarBadge({ icon, size = 132 }: { icon: IconName; size?: number 
         />
         <Circle cx={50} cy={50} r={23} fill={colors.card} />
       </Svg>
-      <Icon name={icon} size={Math.round(size / 4.6)} color="accent" />
+      <Icon
+        name={icon}
+        size={Math.round(size / 4.6)}
+        color={icon === 'flame' ? 'flame' : 'accent'}
+      />
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { LANGUAGES, useLanguage, type Language } from '@/i18n';
 import { countCharacters } from '@/lib/countCharacters';
-import { createStyles, getFontStyle, radius, spacing, useTheme } from '@/theme';
+import { createStyles, getFontStyle, MAX_FONT_SCALE, radius, spacing, useTheme } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -59,9 +59,12 @@ export function TextField(props: TextFieldProps): ReactElement {
         <TextInput
           aria-label={label}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.accent}
+          // Android paints selectionColor opaque behind the text; iOS also tints the cursor with it.
+          selectionColor={Platform.OS === 'android' ? colors.highlight : colors.gold}
+          selectionHandleColor={colors.gold}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

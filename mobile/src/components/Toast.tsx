@@ -9,6 +9,7 @@ import { createStyles, durations, radius, SCREEN_MARGIN, shadows, spacing } from
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { Column } from './layout';
 import { useIsOverlayOpen } from './openOverlays';
 
 const TOAST_DURATION_MS = 5000;
@@ -48,9 +49,11 @@ export function ToastOutlet(): ReactElement | null {
       ]}
     >
       <Animated.View entering={FadeIn.duration(durations.fast)} style={styles.toast} testID="toast">
-        <AppText variant="small" color="onAccent" style={styles.message}>
-          {toast.message}
-        </AppText>
+        <Column fill style={styles.message}>
+          <AppText variant="small" color="onAccent">
+            {toast.message}
+          </AppText>
+        </Column>
         {toast.action && <Button isCompact label={toast.action.label} onPress={runAction} />}
       </Animated.View>
     </KeyboardStickyView>
@@ -90,5 +93,5 @@ const useStyles = createStyles((colors) => ({
     boxShadow: shadows.raised,
   },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingHorizontal: spacing.lg },
+  message: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 }));

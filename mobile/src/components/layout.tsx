@@ -20,7 +20,7 @@ export function Column({
   ...rest
 }: StackProps): ReactElement {
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : spacing[gap],
+    gap: gap === 'none' ? undefined : spacing[gap],
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,

@@ -10,6 +10,8 @@ type Weight = 'regular' | 'semibold' | 'bold';
 /** How far glyphs reach above and below their line, as multiples of the font size. */
 type Overhang = readonly [top: number, bottom: number];
 
+export const MAX_FONT_SCALE = 2;
+
 const QURAN_OVERHANG: Overhang = [0.25, 0.55];
 
 /** iOS and Android clip a Text to its box. This enlarges the box and leaves the layout as it is. */
@@ -21,6 +23,8 @@ function getOverhangStyle([top, bottom]: Overhang, fontSize: number): TextStyle 
 
 interface ScriptTypography extends Record<Weight, FontFamily> {
   sizeRatio: number;
+  /** Replaces `sizeRatio` in the title variant. */
+  titleSizeRatio?: number;
   /** The smallest line height, as a multiple of the font size, that keeps lines apart. */
   minLineHeight: number;
   overhang?: Overhang;
@@ -38,7 +42,8 @@ const SCRIPT_TYPOGRAPHY: Record<Script, ScriptTypography> = {
     regular: 'NotoNaskhArabic_400Regular',
     semibold: 'NotoNaskhArabic_700Bold',
     bold: 'NotoNaskhArabic_700Bold',
-    sizeRatio: 1.08,
+    sizeRatio: 1.14,
+    titleSizeRatio: 1.08,
     minLineHeight: 1.72,
     overhang: [0.1, 0],
   },
@@ -47,6 +52,7 @@ const SCRIPT_TYPOGRAPHY: Record<Script, ScriptTypography> = {
     semibold: 'NotoNastaliqUrdu_700Bold',
     bold: 'NotoNastaliqUrdu_700Bold',
     sizeRatio: 1.02,
+    titleSizeRatio: 0.9,
     minLineHeight: 2.3,
     overhang: [0.7, 0.2],
   },
@@ -92,7 +98,8 @@ export function getFontStyle(
 ): TextStyle {
   const { weight, lineHeight } = TEXT_VARIANTS[variant];
   const typography = SCRIPT_TYPOGRAPHY[language.script];
-  const fontSize = Math.round(size * typography.sizeRatio);
+  const sizeRatio = (variant === 'title' && typography.titleSizeRatio) || typography.sizeRatio;
+  const fontSize = Math.round(size * sizeRatio);
   return {
     fontFamily: typography[weight],
     fontSize,

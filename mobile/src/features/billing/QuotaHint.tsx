@@ -11,7 +11,13 @@ export function QuotaHint(): ReactElement | null {
   if (!usage) return null;
 
   return (
-    <AppText variant="caption" color="secondaryText" align="center" testID="quota-hint">
+    <AppText
+      variant="caption"
+      color="secondaryText"
+      align="center"
+      maxFontSizeMultiplier={1.3}
+      testID="quota-hint"
+    >
       {t('billing.remaining', { remaining: countRemainingCalls(usage), limit: usage.dailyLimit })}
     </AppText>
   );

@@ -24,17 +24,24 @@ export function QuestionSheet({ questionId, onClose }: QuestionSheetProps): Reac
   }
 
   return (
-    <Sheet isVisible title={label} onClose={closeWhenValid} testID="question-sheet">
+    <Sheet
+      isVisible
+      title={label}
+      onClose={closeWhenValid}
+      footer={
+        <Button
+          label={t('common.done')}
+          isDisabled={!form.isValid}
+          onPress={onClose}
+          testID="finish-question"
+        />
+      }
+      testID="question-sheet"
+    >
       <AppText variant="small" color="secondaryText">
         {effect}
       </AppText>
       <QuestionForm form={form} />
-      <Button
-        label={t('common.done')}
-        isDisabled={!form.isValid}
-        onPress={onClose}
-        testID="finish-question"
-      />
     </Sheet>
   );
 }

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Column } from '@/components';
 import { SCREEN_MARGIN, spacing } from '@/theme';
@@ -18,8 +17,9 @@ interface ResultListProps {
 /** The scrolling body of the Search tab, in every state. */
 export function ResultList({ matches, showsWholeVerses, children }: ResultListProps): ReactElement {
   return (
-    <FlashList
-      data={matches ?? []}
+    // FlashList 2.0 throws on the layout event of a row that a refetch has just removed.
+    <FlatList
+      data={matches}
       keyExtractor={({ verseKey }) => verseKey}
       renderItem={({ item }) => (
         <View style={styles.item}>
@@ -29,7 +29,7 @@ export function ResultList({ matches, showsWholeVerses, children }: ResultListPr
       ListHeaderComponent={<Column style={styles.item}>{children}</Column>}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
+      initialNumToRender={3}
       contentContainerStyle={styles.content}
       testID="search-list"
     />

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import {
   Column,
@@ -42,7 +41,13 @@ export function QuranScreen(): ReactElement {
         onChangeText={setFilterText}
         autoCorrect={false}
         returnKeyType="search"
-        accessory={filterText !== '' && <IconButton variant="plain" icon="x" {...clearFilter} />}
+        accessory={
+          filterText !== '' && (
+            <View style={styles.clear}>
+              <IconButton variant="plain" icon="x" {...clearFilter} />
+            </View>
+          )
+        }
         testID="surah-filter"
       />
       {filterText === '' && <ContinueReadingCard />}
@@ -65,7 +70,8 @@ export function QuranScreen(): ReactElement {
       header={<PageHeader title={t('tabs.quran')} />}
       testID="quran-screen"
     >
-      <FlashList
+      {/* FlashList 2.0 throws on the layout event of a row that the filter has just removed. */}
+      <FlatList
         data={matches}
         keyExtractor={({ number }) => `${division}-${number}`}
         renderItem={({ item }) =>
@@ -81,8 +87,6 @@ export function QuranScreen(): ReactElement {
             testID="no-surah-match"
           />
         }
-        // Filtering must not scroll the field out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
@@ -93,5 +97,6 @@ export function QuranScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xl },
+  clear: { marginEnd: -spacing.md },
   header: { paddingVertical: spacing.sm },
 });

@@ -43,6 +43,14 @@ export const scenes: Scenes = {
   },
   detail: (app) => openReader(app, '/verse/2:153'),
   'detail-long': (app) => openReader(app, '/verse/2:255'),
+  'detail-related': async (app) => {
+    await openReader(app, '/verse/94:5');
+    await app.find('related-verses').scrollIntoViewIfNeeded();
+  },
+  'detail-offline': async (app) => {
+    await app.launch({ url: '/verse/96:19', switches: { isOffline: true } });
+    await app.waitFor('commentary-offline');
+  },
   'not-found': async (app) => {
     await app.launch({ url: '/verse/2:287' });
     await app.waitFor('verse-not-found-screen');

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { getArabicText, getTranslation } from '@/quran';
@@ -70,4 +70,22 @@ test('a sajda verse is marked', async () => {
   await renderApp({ url: '/verse/96:19' });
 
   expect(await screen.findByText('Sajda')).toBeOnTheScreen();
+});
+
+test('the reader shows a tafsir of several verses once, after the last of them', async () => {
+  await renderApp({ url: '/surah/94', profile: { translationLanguage: 'ar' } });
+
+  const lastRow = await screen.findByTestId('verse-row-94:4');
+
+  const tafsir = getTranslation('94:1', 'ar');
+  expect(screen.getAllByText(tafsir)).toHaveLength(1);
+  expect(within(lastRow).getByText(tafsir)).toBeOnTheScreen();
+});
+
+test('the reader labels a translation that is incomplete in its source', async () => {
+  await renderApp({ url: '/surah/3?ayah=200', profile: { translationLanguage: 'tr' } });
+
+  const row = await screen.findByTestId('verse-row-3:200');
+
+  expect(within(row).getByText(/eksik/)).toBeOnTheScreen();
 });

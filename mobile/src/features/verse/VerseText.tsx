@@ -8,6 +8,9 @@ import { ArabicText } from './ArabicText';
 import { useReadingPreferences } from './readingPreferences';
 import { TranslationCredit } from './TranslationCredit';
 
+// A longer translation is hard to follow when centred.
+const MAX_CENTERED_LENGTH = 280;
+
 interface VerseTextProps {
   verseKey: VerseKey;
   align?: TextAlignment;
@@ -15,6 +18,7 @@ interface VerseTextProps {
   isCompact?: boolean;
   /** For a screen that credits the translator once for all its verses. */
   isCreditHidden?: boolean;
+  isTranslationHidden?: boolean;
 }
 
 /** A whole verse with its translation and credit, arranged by the user's reading preferences. */
@@ -23,8 +27,11 @@ export function VerseText({
   align,
   isCompact,
   isCreditHidden,
+  isTranslationHidden,
 }: VerseTextProps): ReactElement {
   const { translationLanguage, isArabicFirst, showsTransliteration } = useReadingPreferences();
+  const translation = getTranslation(verseKey, translationLanguage);
+  const translationAlign = translation.length > MAX_CENTERED_LENGTH ? 'start' : align;
 
   const original = (
     <Column gap="xs">
@@ -45,6 +52,8 @@ export function VerseText({
     </Column>
   );
 
+  if (isTranslationHidden) return original;
+
   return (
     <Column gap="sm">
       {isArabicFirst && original}
@@ -52,13 +61,17 @@ export function VerseText({
         <AppText
           size={isCompact ? 15 : 16}
           language={translationLanguage}
-          align={align}
+          align={translationAlign}
           testID="translation"
         >
-          {getTranslation(verseKey, translationLanguage)}
+          {translation}
         </AppText>
         {!isCreditHidden && (
-          <TranslationCredit language={translationLanguage} verseKey={verseKey} align={align} />
+          <TranslationCredit
+            language={translationLanguage}
+            verseKey={verseKey}
+            align={translationAlign}
+          />
         )}
       </Column>
       {!isArabicFirst && original}

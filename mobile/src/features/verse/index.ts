@@ -1,5 +1,6 @@
 export { ArabicText } from './ArabicText';
 export { attachPauseSigns } from './attachPauseSigns';
+export { isLongVerse } from './isLongVerse';
 export { useReadingPreferences } from './readingPreferences';
 export { describeEdition, TranslationCredit } from './TranslationCredit';
 export { useOpenVerse } from './useOpenVerse';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Column, Screen, ScreenHeader } from '@/components';
 import { PlayerBar } from '@/features/audio';
@@ -10,7 +10,7 @@ import { ExplainButton, RelatedVerses } from '@/features/commentary';
 import { VerseNotFoundScreen } from '@/features/verse';
 import { useLanguage } from '@/i18n';
 import { getSurah, getSurahNames, isVerseKey, splitVerseKey } from '@/quran';
-import { SCREEN_MARGIN, spacing } from '@/theme';
+import { createStyles, SCREEN_MARGIN, spacing } from '@/theme';
 
 import { VerseHero } from './VerseHero';
 import { VerseNavigation } from './VerseNavigation';
@@ -18,6 +18,7 @@ import { VerseNavigation } from './VerseNavigation';
 export function VerseDetailScreen(): ReactElement {
   const { t } = useTranslation();
   const { code } = useLanguage();
+  const styles = useStyles();
   const { verseKey } = useLocalSearchParams<{ verseKey: string }>();
   if (!isVerseKey(verseKey)) return <VerseNotFoundScreen />;
 
@@ -48,7 +49,12 @@ export function VerseDetailScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   content: { gap: spacing.xxl, padding: SCREEN_MARGIN, paddingTop: spacing.md },
-  navigation: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
-});
+  navigation: {
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+}));

@@ -6,15 +6,13 @@ import { AppText, HeroCard, Row, Tag } from '@/components';
 import { PlayButton } from '@/features/audio';
 import { BookmarkButton } from '@/features/bookmarks';
 import { ShareButton } from '@/features/share';
-import { VerseText } from '@/features/verse';
+import { isLongVerse, VerseText } from '@/features/verse';
 import { useLanguage } from '@/i18n';
-import { formatVerseKey, getArabicText, getJuzNumber, isSajdaVerse, type VerseKey } from '@/quran';
+import { formatVerseKey, getJuzNumber, isSajdaVerse, type VerseKey } from '@/quran';
 import { spacing } from '@/theme';
 
 import { CopyButton } from './CopyButton';
 
-// A longer verse is hard to follow when centred, and would push its buttons off the screen.
-const MAX_SHORT_VERSE_LENGTH = 220;
 // On a narrower phone, a labelled play button would wrap the row of buttons.
 const MIN_WIDTH_FOR_LABEL = 360;
 
@@ -22,7 +20,8 @@ export function VerseHero({ verseKey }: { verseKey: VerseKey }): ReactElement {
   const { t } = useTranslation();
   const { code } = useLanguage();
   const hasPlayLabel = useWindowDimensions().width >= MIN_WIDTH_FOR_LABEL;
-  const isShort = getArabicText(verseKey).length <= MAX_SHORT_VERSE_LENGTH;
+  // A long verse is hard to follow when centred, and would push its buttons off the screen.
+  const isShort = !isLongVerse(verseKey);
 
   const actions = (
     <Row wrap justify="space-between" style={{ paddingTop: spacing.xs }}>

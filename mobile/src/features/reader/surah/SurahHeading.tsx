@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Column, HeroCard } from '@/components';
 import { SurahAudioControls } from '@/features/audio';
@@ -8,16 +8,18 @@ import { useLanguage } from '@/i18n';
 import {
   BASMALA_VERSE_KEY,
   getArabicText,
+  getEdition,
   getSurah,
   getSurahNames,
   hasBasmalaHeading,
 } from '@/quran';
-import { getQuranFontStyle, SCREEN_MARGIN, spacing } from '@/theme';
+import { createStyles, getQuranFontStyle, SCREEN_MARGIN, spacing } from '@/theme';
 
 const ARABIC_NAME_SIZE = 38;
 
 export function SurahHeading({ surahNumber }: { surahNumber: number }): ReactElement {
   const { code } = useLanguage();
+  const styles = useStyles();
   const { translationLanguage } = useReadingPreferences();
 
   return (
@@ -30,9 +32,14 @@ export function SurahHeading({ surahNumber }: { surahNumber: number }): ReactEle
           <AppText variant="bodyStrong" align="center">
             {getSurahNames(surahNumber, code).meaning}
           </AppText>
-          <TranslationCredit language={translationLanguage} align="center" />
         </Column>
         <SurahAudioControls surahNumber={surahNumber} />
+        {/* A tafsir is labelled under each of its texts. */}
+        {!getEdition(translationLanguage).isTafsir && (
+          <View style={styles.credit}>
+            <TranslationCredit language={translationLanguage} align="center" />
+          </View>
+        )}
       </HeroCard>
       {hasBasmalaHeading(surahNumber) && (
         <ArabicText role="heading" align="center" testID="basmala-heading">
@@ -43,8 +50,14 @@ export function SurahHeading({ surahNumber }: { surahNumber: number }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   heading: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.lg },
   card: { paddingTop: spacing.sm, gap: spacing.lg },
   name: getQuranFontStyle('scheherazade', ARABIC_NAME_SIZE),
-});
+  credit: {
+    marginBottom: -spacing.sm,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.heroControl,
+  },
+}));

@@ -11,7 +11,9 @@ import {
   formatVerseKey,
   getEdition,
   isSajdaVerse,
+  isTranslationIncomplete,
   JUZ_START_KEYS,
+  splitVerseKey,
   type VerseKey,
 } from '@/quran';
 import { createStyles, SCREEN_MARGIN, spacing } from '@/theme';
@@ -29,9 +31,16 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
   const openVerse = useOpenVerse();
   const { translationLanguage } = useReadingPreferences();
   const juzIndex = JUZ_START_KEYS.indexOf(verseKey);
-  // The heading credits the translator. A tafsir and a shared text are labelled where they stand.
+  const { isTafsir } = getEdition(translationLanguage);
+  const mergedRange = findMergedRange(verseKey, translationLanguage);
+  // The heading credits the translator. A tafsir, a shared or an incomplete text has its own label.
   const needsCredit =
-    getEdition(translationLanguage).isTafsir || findMergedRange(verseKey, translationLanguage);
+    isTafsir || mergedRange || isTranslationIncomplete(verseKey, translationLanguage);
+  // A tafsir of several verses appears once, after the last of them.
+  const isTafsirDeferred =
+    isTafsir &&
+    mergedRange !== undefined &&
+    !mergedRange.endsWith(`-${splitVerseKey(verseKey).ayah}`);
   const tagBackground = isHighlighted ? 'hero' : 'band';
 
   return (
@@ -59,7 +68,11 @@ export const VerseRow = memo(function VerseRow(props: VerseRowProps): ReactEleme
         onPress={() => openVerse(verseKey)}
         testID={`open-verse-${verseKey}`}
       >
-        <VerseText verseKey={verseKey} isCreditHidden={!needsCredit} />
+        <VerseText
+          verseKey={verseKey}
+          isCreditHidden={!needsCredit}
+          isTranslationHidden={isTafsirDeferred}
+        />
       </Touchable>
     </Column>
   );

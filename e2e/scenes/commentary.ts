@@ -18,7 +18,11 @@ export const scenes: Scenes = {
   passage: (app) => revealPart(app, '107:4?level=intermediate', 'commentary-meaning'),
   advanced: (app) => revealPart(app, '2:153?level=advanced', 'quotations-tafsir'),
   sources: (app) => revealPart(app, '2:153?level=advanced', 'commentary-sources'),
-  long: (app) => revealPart(app, '2:282', 'commentary-wisdom'),
+  long: (app) => revealPart(app, '2:282', 'commentary-meaning'),
+  'long-expanded': async (app) => {
+    await revealPart(app, '2:255', 'commentary-meaning');
+    await app.tap('toggle-verse');
+  },
   loading: (app) => revealPart(app, '94:5', 'commentary-loading', { apiFault: 'timeout' }),
   error: (app) => revealPart(app, '94:5', 'error-state', { apiFault: 'generationFailure' }),
   offline: (app) => revealPart(app, '94:5', 'commentary-offline', { isOffline: true }),

@@ -1,12 +1,14 @@
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Commentary } from '@/api/generated';
-import { AiLabel, AppText, Card, Column, Row, Section } from '@/components';
+import { AiLabel, AppText, Card, Column, ListGroup, Row, Section } from '@/components';
 import { useRecordActivity, useRecordSignal } from '@/features/activity';
 import { ReportButton } from '@/features/reports';
 import { useReportSaveFailure } from '@/hooks/useReportSaveFailure';
 import type { VerseKey } from '@/quran';
+import { spacing } from '@/theme';
 
 import { describeSource } from './describeSource';
 import { MeaningSection } from './MeaningSection';
@@ -54,23 +56,30 @@ export function CommentaryBody({ verseKey, commentary }: CommentaryBodyProps): R
       <QuotationSection kind="tafsir" quotations={quotations} />
       <RelatedVerseList verseKeys={commentary.relatedVerseKeys} />
       <Section label={t('commentary.sources')} testID="commentary-sources">
-        <Row align="flex-start">
-          <Column gap="xs" fill>
+        <ListGroup>
+          <Column gap="sm" style={styles.sources}>
             {sources.map((source) => (
               <AppText key={source.id} variant="small">
                 {describeSource(source, t)}
               </AppText>
             ))}
+          </Column>
+          <Row justify="space-between" style={styles.disclaimer}>
             <AppText variant="caption" color="secondaryText">
               {t('commentary.unreviewed')}
             </AppText>
-          </Column>
-          <ReportButton
-            text={[verseKey, meaning, context, practicalAdvice].join('\n\n')}
-            source="commentary"
-          />
-        </Row>
+            <ReportButton
+              text={[verseKey, meaning, context, practicalAdvice].join('\n\n')}
+              source="commentary"
+            />
+          </Row>
+        </ListGroup>
       </Section>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  sources: { padding: spacing.lg + 2 },
+  disclaimer: { padding: spacing.xs, paddingStart: spacing.lg + 2 },
+});

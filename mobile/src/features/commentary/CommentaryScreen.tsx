@@ -4,22 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { KnowledgeLevel } from '@/api/generated';
-import { Column, HeroCard, Screen, ScreenHeader, SegmentedControl } from '@/components';
+import { Column, Screen, ScreenHeader, SegmentedControl } from '@/components';
 import { PlayButton, PlayerBar } from '@/features/audio';
 import { QuotaHint } from '@/features/billing';
 import { useProfile } from '@/features/profile';
-import {
-  ArabicText,
-  useReadingPreferences,
-  VerseNotFoundScreen,
-  VerseText,
-} from '@/features/verse';
+import { VerseNotFoundScreen } from '@/features/verse';
 import { useLanguage } from '@/i18n';
-import { formatReference, getArabicText, isVerseKey, type VerseKey } from '@/quran';
+import { formatReference, isVerseKey, type VerseKey } from '@/quran';
 import { SCREEN_MARGIN, spacing } from '@/theme';
 
 import { CommentaryBody } from './CommentaryBody';
 import { CommentaryStatus } from './CommentaryStatus';
+import { CommentaryVerse } from './CommentaryVerse';
 import { useCommentary } from './useCommentary';
 
 const LEVELS = Object.values(KnowledgeLevel);
@@ -29,7 +25,6 @@ function VerseCommentary(props: { verseKey: VerseKey; level: KnowledgeLevel }): 
   const { t } = useTranslation();
   const router = useRouter();
   const { code: language } = useLanguage();
-  const { translationLanguage } = useReadingPreferences();
   const state = useCommentary({ verseKey, level, language });
   const header = (
     <ScreenHeader
@@ -43,14 +38,7 @@ function VerseCommentary(props: { verseKey: VerseKey; level: KnowledgeLevel }): 
     <Screen isScrollable={false} header={header} testID="commentary-screen">
       {/* Otherwise it takes the first tap in the report sheet while the keyboard is open. */}
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <HeroCard>
-          {/* The Arabic edition is a tafsir, which the Arabic commentary gives as the meaning. */}
-          {language === 'ar' && translationLanguage === 'ar' ? (
-            <ArabicText align="center">{getArabicText(verseKey)}</ArabicText>
-          ) : (
-            <VerseText verseKey={verseKey} align="center" isCompact />
-          )}
-        </HeroCard>
+        <CommentaryVerse verseKey={verseKey} />
         <Column gap="sm">
           <SegmentedControl
             label={t('questions.knowledgeLevel.label')}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError, hasErrorCode } from '@/api/errors';
-import { Card, EmptyState, ErrorState, Notice, Section, SkeletonLines } from '@/components';
+import { Card, EmptyState, ErrorState, Section, SkeletonLines } from '@/components';
 
 import type { CommentaryState } from './useCommentary';
 
@@ -13,7 +13,14 @@ export function CommentaryStatus({ state }: { state: CommentaryState }): ReactEl
   const { t } = useTranslation();
 
   if (state.status === 'offline')
-    return <Notice icon="wifi-off" message={t('commentary.offline')} testID="commentary-offline" />;
+    return (
+      <EmptyState
+        icon="wifi-off"
+        title={t('search.offlineTitle')}
+        message={t('commentary.offlineMessage')}
+        testID="commentary-offline"
+      />
+    );
   if (state.status === 'failed' && hasErrorCode(state.error, 'quota_exceeded'))
     return (
       <EmptyState

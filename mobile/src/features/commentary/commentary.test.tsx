@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getTranslation } from '@/quran';
 import { RecordStore } from '@/storage';
 
 import { commentaryCollection, MAX_SAVED_COUNT, saveCommentary } from './savedCommentary';
@@ -35,6 +36,22 @@ test('reading commentary counts as the activity of the day', async () => {
       'manhal/guest/record/activeDates/2027-01-15',
     ),
   );
+});
+
+test('a long verse starts collapsed', async () => {
+  await renderApp({ url: '/commentary/2:282' });
+
+  await screen.findByTestId('commentary-meaning');
+
+  expect(screen.queryByText(getTranslation('2:282', 'en'))).toBeNull();
+});
+
+test('a collapsed verse expands on request', async () => {
+  await renderApp({ url: '/commentary/2:282' });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Show the verse' }));
+
+  expect(screen.getByText(getTranslation('2:282', 'en'))).toBeOnTheScreen();
 });
 
 test('offline, Explain is disabled with a banner', async () => {

@@ -21,6 +21,12 @@ export const scenes: Scenes = {
     await app.tap('open-player');
     await app.tap('mode-repeatVerse');
   },
+  loading: async (app) => {
+    await app.page.route('**/audio/94/5.mp3', () => undefined);
+    await app.launch({ url: '/verse/94:5' });
+    await app.tap('play-94:5');
+    await app.waitFor('player-bar');
+  },
   offline: async (app) => {
     await app.launch({ url: '/verse/94:5', switches: { isOffline: true } });
     await app.tap('play-94:5');

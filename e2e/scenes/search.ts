@@ -33,6 +33,13 @@ export const scenes: Scenes = {
   question: (app) => openSuggestion(app, 'search-example-question'),
   reference: (app) => openSuggestion(app, 'search-example-reference'),
   offline: (app) => openSuggestion(app, 'search-topic-patience', { switches: { isOffline: true } }),
+  unreachable: async (app) => {
+    await app.page.route('**/search', (route) =>
+      route.request().method() === 'POST' ? route.abort() : route.continue(),
+    );
+    await openSuggestion(app, 'search-topic-patience');
+  },
+  'too-long': defineQueryScene('mercy '.repeat(90), 'search-suggestions'),
   quotation: defineQueryScene('لا تأخذه سنة ولا نوم', 'verse-card-2:255'),
   loading: defineQueryScene('mercy', 'search-skeleton', { switches: { apiFault: 'timeout' } }),
   'no-results': defineQueryScene('qwrtp zxcvb', 'search-no-results'),

@@ -17,7 +17,12 @@ function listVerseKeys(reference: Reference): string[] {
   return Array.from({ length }, (_, index) => `${reference.surahNumber}:${index + 1}`);
 }
 
-export function ReferenceResults({ reference }: { reference: Reference }): ReactElement {
+interface ReferenceResultsProps {
+  reference: Reference;
+  onClear(): void;
+}
+
+export function ReferenceResults({ reference, onClear }: ReferenceResultsProps): ReactElement {
   const { t } = useTranslation();
   const { code } = useLanguage();
   const verseKeys = listVerseKeys(reference);
@@ -45,6 +50,7 @@ export function ReferenceResults({ reference }: { reference: Reference }): React
         icon="hash"
         title={t('search.noSuchVerse')}
         message={message}
+        action={{ label: t('search.startOver'), onPress: onClear }}
         testID="search-no-such-verse"
       />
     </ResultList>

@@ -4,7 +4,13 @@ import { Text } from 'react-native';
 import { AppText, Column } from '@/components';
 import { PlayButton } from '@/features/audio';
 import { BookmarkButton } from '@/features/bookmarks';
-import { ArabicText, TranslationCredit, useReadingPreferences, VerseCard } from '@/features/verse';
+import {
+  ArabicText,
+  attachPauseSigns,
+  TranslationCredit,
+  useReadingPreferences,
+  VerseCard,
+} from '@/features/verse';
 import { getArabicText, getTranslation } from '@/quran';
 import { createStyles } from '@/theme';
 
@@ -27,7 +33,7 @@ function HighlightedText({ snippet }: { snippet: Snippet }): ReactNode {
         {text}
       </Text>
     ) : (
-      text
+      attachPauseSigns(text)
     ),
   );
 }

@@ -56,6 +56,6 @@ export function SearchField({ input, onFinish }: SearchFieldProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  field: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  field: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, paddingBottom: spacing.md },
   clear: { marginEnd: -spacing.md },
 });

@@ -27,6 +27,7 @@ export function SearchScreen(): ReactElement {
   const { query } = input;
   const reference = useMemo(() => parseReference(query), [query]);
   const isCrisis = useMemo(() => isCrisisText(query), [query]);
+  const clearQuery = (): void => input.submitText('');
 
   function saveTypedText(): void {
     const text = input.text.trim();
@@ -43,9 +44,9 @@ export function SearchScreen(): ReactElement {
     if (!isSearchable(query)) return <Suggestions onSelect={selectSuggestion} />;
     const isBareSurahName = reference?.kind === 'surah' && !reference.isExplicit;
     if (reference && !isBareSurahName)
-      return <ReferenceResults key={query} reference={reference} />;
+      return <ReferenceResults key={query} reference={reference} onClear={clearQuery} />;
     return (
-      <QueryResults query={query} onClear={() => input.submitText('')}>
+      <QueryResults query={query} onClear={clearQuery}>
         {isBareSurahName && <SurahLink surahNumber={reference.surahNumber} />}
       </QueryResults>
     );

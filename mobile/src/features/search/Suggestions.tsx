@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Topic } from '@/api/generated';
 import { Button, Chip, Column, ListGroup, ListRow, Row, Section } from '@/components';
@@ -7,6 +8,7 @@ import { useProfile } from '@/features/profile';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLanguage } from '@/i18n';
 import { getTopicTexts } from '@/quran';
+import { spacing } from '@/theme';
 
 import { OfflineNotice } from './OfflineNotice';
 import { useRecentSearches } from './recentSearches';
@@ -56,6 +58,7 @@ export function Suggestions({ onSelect }: { onSelect(query: string): void }): Re
                 variant="plain"
                 label={t('search.clearRecent')}
                 onPress={clearQueries}
+                style={styles.clear}
                 testID="clear-recent-searches"
               />
             }
@@ -90,3 +93,8 @@ export function Suggestions({ onSelect }: { onSelect(query: string): void }): Re
     </ResultList>
   );
 }
+
+const styles = StyleSheet.create({
+  // Aligns the label, not its larger touch target, with the margin and the section's label.
+  clear: { marginEnd: -spacing.lg, marginVertical: -spacing.md },
+});

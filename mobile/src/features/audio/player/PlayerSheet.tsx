@@ -24,7 +24,7 @@ import type { PlaybackMode, Track } from '../playback/track';
 
 const MODE_OPTIONS: { mode: PlaybackMode; icon: IconName }[] = [
   { mode: 'continuous', icon: 'list' },
-  { mode: 'single', icon: 'square' },
+  { mode: 'single', icon: 'stop-circle' },
   { mode: 'repeatVerse', icon: 'repeat' },
   { mode: 'repeatSurah', icon: 'refresh-cw' },
 ];

@@ -22,6 +22,7 @@ from manhal.http.rate_limiter import RateLimiter
 from manhal.jobs.broker import create_celery_app
 from manhal.jobs.queue import JobQueue
 from manhal.realtime.hub import EventHub
+from manhal.search.index.cache import SearchIndex
 from manhal.search.service import SearchService
 from manhal.search.situations import SituationMatcher
 from manhal.settings import Settings
@@ -48,8 +49,9 @@ class Dependencies:
 def build_dependencies(settings: Settings) -> Dependencies:
     corpus = Corpus(settings.corpus.directory)
     database = Database(settings.database)
-    situation_matcher = SituationMatcher(corpus)
-    search = SearchService(settings.search, corpus, situation_matcher)
+    search_index = SearchIndex(corpus.directory, settings.search.index_directory)
+    situation_matcher = SituationMatcher(corpus, search_index)
+    search = SearchService(corpus, search_index, situation_matcher)
     return Dependencies(
         apple_sign_in=build_apple_sign_in(settings.apple_sign_in),
         audio_library=RecitationLibrary(settings.audio),

@@ -15,6 +15,7 @@ from manhal.corpus.schemas import (
     SituationText,
     SurahText,
     TopicText,
+    VerseSubjects,
 )
 
 
@@ -32,6 +33,10 @@ class Library:
     @cached_property
     def familiar_verse_keys(self) -> frozenset[str]:
         return read_json_file(self.directory / "familiar-verses.json", frozenset[str])
+
+    @cached_property
+    def verse_subjects(self) -> dict[str, VerseSubjects]:
+        return read_json_file(self.directory / "verse-subjects.json", dict[str, VerseSubjects])
 
     @cached_property
     def duas(self) -> list[QuranicDua]:

@@ -79,6 +79,12 @@ class ProfileText(ApiModel):
     quality: dict[Quality, list[str]]
 
 
+class VerseSubjects(ApiModel):
+    # The headings for which the verse is a key text, and the others that it speaks of.
+    primary: list[str]
+    secondary: list[str]
+
+
 class SurahText(ApiModel):
     name: str
     meaning: str

@@ -64,6 +64,9 @@ class Analyzer:
     def stem_content_words(self, words: Iterable[str]) -> list[str]:
         return [self.stem_word(word) for word in words if word not in self.function_words]
 
+    def stem_text(self, text: str) -> tuple[str, ...]:
+        return tuple(self.stem_content_words(self.split_words(text)))
+
 
 def load_analyzers(content_directory: Path) -> dict[Language, Analyzer]:
     folding = Folding(content_directory)

@@ -30,12 +30,11 @@ def get_row(matrix: csr_array, row: int) -> tuple[IntArray, FloatArray]:
 def sum_rows(matrix: csr_array, rows: IntArray, weights: FloatArray) -> FloatArray:
     """Return `weights @ matrix[rows]`, without SciPy's overhead for two temporary matrices."""
     total = np.zeros(matrix.shape[1], np.float32)
-    if len(rows):
-        starts, ends = matrix.indptr[rows], matrix.indptr[rows + 1]
-        spans = list(map(slice, starts.tolist(), ends.tolist()))
-        values = np.concatenate([matrix.data[span] for span in spans], dtype=np.float32)
-        values *= np.repeat(weights.astype(np.float32), ends - starts)
-        np.add.at(total, np.concatenate([matrix.indices[span] for span in spans]), values)
+    starts = matrix.indptr[rows]
+    lengths = matrix.indptr[rows + 1] - starts
+    positions = np.arange(lengths.sum()) + np.repeat(starts + lengths - lengths.cumsum(), lengths)
+    values = matrix.data.take(positions) * np.repeat(weights, lengths)
+    np.add.at(total, matrix.indices.take(positions), values.astype(np.float32))
     return total
 
 

@@ -8,7 +8,6 @@ from manhal.corpus.json_files import read_json_file
 from manhal.corpus.verse_keys import SURAH_VERSE_COUNTS, expand_verse_range, is_verse_key
 from manhal.schemas import ApiModel
 from manhal.search.folding import Folding
-from manhal.search.index.sources import has_file
 
 NUMBER_OR_NAME = re.compile(r"[0-9]+|[^0-9]+")
 REPEATED_LETTER = re.compile(r"([^0-9])\1+")
@@ -36,14 +35,12 @@ class ReferenceResolver:
         self._verse_keys: dict[str, str] = {}
         self._surah_numbers: dict[str, int] = {}
         for texts in corpus.texts.values():
-            if has_file(texts, "verse-names.json"):
-                for verse_key, names in texts.verse_names.items():
-                    for key in self._list_name_keys(names):
-                        self._verse_keys.setdefault(key, verse_key)
-            if has_file(texts, "surahs.json"):
-                for number, surah in enumerate(texts.surahs, start=1):
-                    for key in self._list_name_keys([surah.name, *surah.aliases]):
-                        self._surah_numbers.setdefault(key, number)
+            for verse_key, names in texts.verse_names.items():
+                for key in self._list_name_keys(names):
+                    self._verse_keys.setdefault(key, verse_key)
+            for number, surah in enumerate(texts.surahs, start=1):
+                for key in self._list_name_keys([surah.name, *surah.aliases]):
+                    self._surah_numbers.setdefault(key, number)
         self._surah_numbers_by_consonants: dict[str, set[int]] = defaultdict(set)
         for key, number in self._surah_numbers.items():
             self._surah_numbers_by_consonants[VOWEL.sub("", key)].add(number)

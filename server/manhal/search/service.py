@@ -7,12 +7,10 @@ from manhal.corpus.corpus import Corpus
 from manhal.corpus.identifiers import Language
 from manhal.corpus.verse_keys import VERSE_INDEXES, VERSE_KEYS
 from manhal.search.engine import SearchEngine
-from manhal.search.index.cache import ensure_model
+from manhal.search.index.cache import SearchIndex
 from manhal.search.index.displayed_words import ARABIC_TEXT_INDEX, EDITION_TEXT_INDEXES
-from manhal.search.index.model import SearchModel, load_model
 from manhal.search.references import ReferenceResolver
 from manhal.search.schemas import SearchResult
-from manhal.search.settings import SearchSettings
 from manhal.search.situations import SituationMatcher
 from manhal.search.snippets import WordMatcher, cut_snippet
 
@@ -30,8 +28,8 @@ class SearchService:
     The parts load on first use, so that a process that never searches does not pay for them.
     """
 
-    def __init__(self, settings: SearchSettings, corpus: Corpus, matcher: SituationMatcher) -> None:
-        self._settings = settings
+    def __init__(self, corpus: Corpus, index: SearchIndex, matcher: SituationMatcher) -> None:
+        self._index = index
         self._corpus = corpus
         self._matcher = matcher
 
@@ -40,12 +38,8 @@ class SearchService:
         return ReferenceResolver(self._corpus)
 
     @cached_property
-    def _model(self) -> SearchModel:
-        return load_model(ensure_model(self._corpus.directory, self._settings.index_directory))
-
-    @cached_property
     def _engine(self) -> SearchEngine:
-        return SearchEngine(self._corpus, self._model, self._matcher)
+        return SearchEngine(self._corpus, self._index.model, self._matcher)
 
     def warm_up(self) -> None:
         """Load every part, building the index first if it is stale."""
@@ -54,7 +48,7 @@ class SearchService:
 
     def search(self, query: str, language: Language, limit: int) -> list[SearchResult]:
         verse_keys, term_ids = self._find_matches(query, language, limit, is_pool_only=False)
-        matcher = WordMatcher(self._model, term_ids)
+        matcher = WordMatcher(self._index.model, term_ids)
         return [self._build_result(key, language, matcher) for key in verse_keys]
 
     def find_verse_keys(

@@ -1,23 +1,18 @@
-"""Weighs the words of one language by the life situations that they point to."""
+"""The features by which free text is matched to a life situation."""
 
+from collections.abc import Iterable
 from itertools import pairwise
+from zlib import crc32
 
 import numpy as np
-from scipy.sparse import csr_array, diags_array
 
-from manhal.corpus.schemas import SituationText
+from manhal.corpus.identifiers import Language
 from manhal.search.analyzer import FUNCTION_TERM_PREFIX, Analyzer
-from manhal.search.arrays import FloatArray, sum_rows
+from manhal.search.arrays import IntArray
 
-KEYWORD_FREQUENCY = 5.0
-PHRASE_FREQUENCY = 1.0
-SENTENCE_FREQUENCY = 0.25
 PAIR_WEIGHT = 0.3
 # Shared among a stem's trigrams, which match the inflections that stemming misses.
 TRIGRAMS_WEIGHT = 0.5
-IDF_EXPONENT = 2
-# "Sick" is the whole name of one situation, and only part of "a sick child".
-WHOLE_NAME_EVIDENCE = 0.3
 # In "my friend died and I am sad", the cause is more specific than the feeling.
 FEELING_WEIGHT = 0.75
 MIN_CAUSE_STEM_COUNT = 3
@@ -50,45 +45,6 @@ def extract_features(words: list[str], analyzer: Analyzer) -> dict[str, float]:
     return features
 
 
-class SituationFeatures:
-    def __init__(self, situations: list[SituationText], analyzer: Analyzer) -> None:
-        self._analyzer = analyzer
-        self._name_stems = [
-            set(analyzer.stem_content_words(analyzer.split_words(situation.name)))
-            for situation in situations
-        ]
-        self._rows: dict[str, int] = {}
-        rows: list[int] = []
-        columns: list[int] = []
-        frequencies: list[float] = []
-        for column, situation in enumerate(situations):
-            for texts, frequency in (
-                ([situation.name, *situation.keywords], KEYWORD_FREQUENCY),
-                (situation.phrases, PHRASE_FREQUENCY),
-                (situation.sentences, SENTENCE_FREQUENCY),
-            ):
-                for text in texts:
-                    features = extract_features(analyzer.split_words(text), analyzer)
-                    rows += [self._rows.setdefault(item, len(self._rows)) for item in features]
-                    columns += [column] * len(features)
-                    frequencies += [frequency] * len(features)
-        weights = csr_array((frequencies, (rows, columns)), dtype=np.float32)
-        weights.data /= weights.data + 1
-        situation_counts = weights.sum(axis=1) / weights.max(axis=1).toarray()
-        idf = 1 - np.log(situation_counts) / np.log(len(situations))
-        self._weights = (diags_array(idf**IDF_EXPONENT) @ weights).tocsr()
-
-    def list_unknown_words(self, words: list[str]) -> list[str]:
-        analyzer = self._analyzer
-        content_words = (word for word in words if word not in analyzer.function_words)
-        return [word for word in content_words if analyzer.stem_word(word) not in self._rows]
-
-    def sum_evidence(self, words: list[str]) -> FloatArray:
-        """Return the evidence for each situation."""
-        features = extract_features(words, self._analyzer)
-        known = [feature for feature in features if feature in self._rows]
-        rows = np.array([self._rows[feature] for feature in known], np.int32)
-        evidence = sum_rows(self._weights, rows, np.array([features[feature] for feature in known]))
-        is_named = [bool(stems) and stems <= features.keys() for stems in self._name_stems]
-        evidence[is_named] += WHOLE_NAME_EVIDENCE
-        return evidence
+def hash_features(features: Iterable[str], language: Language) -> IntArray:
+    """Return the features' keys in the index, which stores no feature text."""
+    return np.array([crc32(f"{language} {feature}".encode()) for feature in features], np.uint32)

@@ -1,16 +1,19 @@
 """Matches free text to the life situations of the content library."""
 
 import math
+from collections.abc import Iterable
 from dataclasses import dataclass
+from itertools import compress
 
 import numpy as np
+from numpy.typing import NDArray
 
 from manhal.corpus.corpus import Corpus
 from manhal.corpus.identifiers import Language
 from manhal.search.analyzer import RELATED_LANGUAGES, load_analyzers
-from manhal.search.arrays import FloatArray, find_top_indexes
-from manhal.search.index.sources import has_file
-from manhal.search.situation_features import SituationFeatures
+from manhal.search.arrays import FloatArray, IntArray, find_top_indexes, sum_rows
+from manhal.search.index.cache import SearchIndex
+from manhal.search.situation_features import extract_features, hash_features
 
 MIN_EVIDENCE = 0.5
 MAX_MATCH_COUNT = 3
@@ -18,6 +21,8 @@ MAX_MATCH_COUNT = 3
 MIN_RELATIVE_EVIDENCE = 0.55
 OTHER_LANGUAGE_WEIGHT = 0.7
 LOANWORD_WEIGHT = 0.6
+# "Sick" is the whole name of one situation, and only part of "a sick child".
+WHOLE_NAME_EVIDENCE = 0.3
 
 
 @dataclass(frozen=True)
@@ -33,15 +38,16 @@ class SituationMatch:
 
 
 class SituationMatcher:
-    def __init__(self, corpus: Corpus) -> None:
+    def __init__(self, corpus: Corpus, index: SearchIndex) -> None:
+        self._index = index
         self._analyzers = load_analyzers(corpus.library.directory)
         self._situation_ids = list(corpus.library.situations)
-        self._features = {
-            language: SituationFeatures(
-                [texts.situations[key] for key in self._situation_ids], self._analyzers[language]
-            )
-            for language, texts in corpus.texts.items()
-            if has_file(texts, "situations.json")
+        self._name_stems = {
+            language: [
+                set(analyzer.stem_text(corpus.texts[language].situations[key].name))
+                for key in self._situation_ids
+            ]
+            for language, analyzer in self._analyzers.items()
         }
 
     def match_situations(self, text: str, language: Language) -> list[SituationMatch]:
@@ -68,12 +74,35 @@ class SituationMatcher:
         ]
 
     def _sum_evidence(self, words: list[str], language: Language) -> FloatArray:
-        if language not in self._features:
-            return np.zeros(len(self._situation_ids))
-        evidence = self._features[language].sum_evidence(words)
-        unknown_words = self._features[language].list_unknown_words(words)
-        for related_language in RELATED_LANGUAGES.get(language, []):
-            if unknown_words and related_language in self._features:
-                related_features = self._features[related_language]
-                evidence += LOANWORD_WEIGHT * related_features.sum_evidence(unknown_words)
+        evidence = self._sum_own_evidence(words, language)
+        if language in RELATED_LANGUAGES and (
+            loanwords := self._list_unknown_words(words, language)
+        ):
+            for related_language in RELATED_LANGUAGES[language]:
+                evidence += LOANWORD_WEIGHT * self._sum_own_evidence(loanwords, related_language)
         return evidence
+
+    def _sum_own_evidence(self, words: list[str], language: Language) -> FloatArray:
+        features = extract_features(words, self._analyzers[language])
+        rows, is_known = self._find_rows(features, language)
+        weights = np.array(list(features.values()))
+        evidence = sum_rows(self._index.model.situation_weights, rows[is_known], weights[is_known])
+        for index, stems in enumerate(self._name_stems[language]):
+            if stems and features.keys() >= stems:
+                evidence[index] += WHOLE_NAME_EVIDENCE
+        return evidence
+
+    def _list_unknown_words(self, words: list[str], language: Language) -> list[str]:
+        analyzer = self._analyzers[language]
+        content_words = [word for word in words if word not in analyzer.function_words]
+        _, is_known = self._find_rows(map(analyzer.stem_word, content_words), language)
+        return list(compress(content_words, ~is_known))
+
+    def _find_rows(
+        self, features: Iterable[str], language: Language
+    ) -> tuple[IntArray, NDArray[np.bool]]:
+        """Return each feature's row in `situation_weights`, and whether it has one."""
+        all_keys = self._index.model.situation_feature_keys
+        keys = hash_features(features, language)
+        rows = np.searchsorted(all_keys, keys)
+        return rows, all_keys.take(rows, mode="clip") == keys

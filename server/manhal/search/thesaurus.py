@@ -4,7 +4,7 @@ from collections import defaultdict
 
 from manhal.corpus.corpus import Corpus
 from manhal.corpus.identifiers import Language
-from manhal.search.index.sources import read_glossary, read_synonyms
+from manhal.search.index.sources import read_glossary
 from manhal.search.query import Query
 from manhal.search.vocabulary import Vocabulary
 
@@ -22,7 +22,7 @@ class Thesaurus:
         self._vocabularies = vocabularies
         self._equivalents: dict[tuple[Language, tuple[str, ...]], Equivalents] = defaultdict(dict)
         for language in Language:
-            for group in read_synonyms(corpus, language):
+            for group in corpus.texts[language].synonyms:
                 self._add_equivalents(language, group, language, group, SYNONYM_WEIGHT)
         for entry in read_glossary(corpus):
             english = entry[Language.EN]
@@ -51,8 +51,8 @@ class Thesaurus:
         weight: float,
     ) -> None:
         target = self._vocabularies[target_language]
-        targets = [stems for stems in map(target.stem_text, target_texts) if stems]
-        for stems in map(self._vocabularies[language].stem_text, texts):
+        targets = [stems for stems in map(target.analyzer.stem_text, target_texts) if stems]
+        for stems in map(self._vocabularies[language].analyzer.stem_text, texts):
             equivalents = self._equivalents[language, stems]
             for target_stems in targets:
                 term_ids = tuple(target.term_ids[stem] for stem in target_stems)

@@ -28,9 +28,6 @@ class Vocabulary:
         self._model = model
         self._spelling = SpellingIndex(model, analyzer.language, term_ids)
 
-    def stem_text(self, text: str) -> tuple[str, ...]:
-        return tuple(self.analyzer.stem_content_words(self.analyzer.split_words(text)))
-
     def find_term_ids(self, words: list[str]) -> set[int]:
         stems = self.analyzer.stem_content_words(words)
         return {self.term_ids[stem] for stem in stems if stem in self.term_ids}

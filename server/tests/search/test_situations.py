@@ -1,12 +1,11 @@
 import pytest
 
 from manhal.corpus.identifiers import Language
-from manhal.search.situations import SituationMatcher
 
 
 @pytest.fixture(scope="module")
-def matcher(corpus):
-    return SituationMatcher(corpus)
+def matcher(base_dependencies):
+    return base_dependencies.situation_matcher
 
 
 def match_ids(matcher, text, language=Language.EN):

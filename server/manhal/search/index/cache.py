@@ -5,7 +5,11 @@ import re
 import shutil
 import subprocess
 import sys
+from dataclasses import dataclass
+from functools import cached_property
 from pathlib import Path
+
+from manhal.search.index.model import SearchModel, load_model
 
 PACKAGE_DIRECTORY = Path(__file__).parents[1]
 TRAINING_CODE_PATTERNS = (
@@ -15,6 +19,7 @@ TRAINING_CODE_PATTERNS = (
     "arrays.py",
     "folding.py",
     "phrases.py",
+    "situation_features.py",
     "stemming.py",
 )
 HASH_LENGTH = 24
@@ -48,3 +53,15 @@ def ensure_model(corpus_directory: Path, index_directory: Path) -> Path:
         command += ["--index-directory", str(index_directory.resolve())]
         subprocess.run(command, check=True, cwd=PACKAGE_DIRECTORY.parents[1])
     return model_directory
+
+
+@dataclass
+class SearchIndex:
+    """Loads on first use, so that a process that never searches does not pay for it."""
+
+    corpus_directory: Path
+    index_directory: Path
+
+    @cached_property
+    def model(self) -> SearchModel:
+        return load_model(ensure_model(self.corpus_directory, self.index_directory))

@@ -48,6 +48,9 @@ class SearchModel:
     word_offsets: IntArray
     word_term_ids: IntArray
     word_positions: csr_array
+    # The evidence that each of the sorted `situation_feature_keys` gives for each life situation.
+    situation_feature_keys: IntArray
+    situation_weights: csr_array
 
 
 SPARSE_FIELD_NAMES = {field.name for field in fields(SearchModel) if field.type is csr_array}

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 from enum import Enum, auto
 
 from manhal.corpus.corpus import Corpus
-from manhal.corpus.identifiers import Language
+from manhal.corpus.identifiers import Language, Topic
 from manhal.corpus.json_files import read_json_file
 from manhal.corpus.library import LanguageTexts
 from manhal.corpus.verse_keys import VERSE_KEYS
@@ -16,6 +16,8 @@ class Field(Enum):
     TEXT = auto()
     TAFSIR = auto()
     NOTE = auto()
+    # A verse's subject headings, with the primary ones twice.
+    SUBJECT = auto()
     # Outside English, only pool verses have notes.
     POOL_NOTE = auto()
     # The names of a verse's topics and situations, and a surah's name on its first verse.
@@ -29,11 +31,6 @@ class VerseSource:
     texts: list[str]
 
 
-def has_file(texts: LanguageTexts, name: str) -> bool:
-    """A language is searchable from its editions alone, before its content is written."""
-    return (texts.directory / name).exists()
-
-
 def read_verse_sources(corpus: Corpus, language: Language) -> Iterator[VerseSource]:
     if language == Language.AR:
         yield VerseSource(Field.TEXT, corpus.quran.search_spelling)
@@ -42,54 +39,46 @@ def read_verse_sources(corpus: Corpus, language: Language) -> Iterator[VerseSour
             field = Field.TAFSIR if edition.kind == "tafsir" else Field.TEXT
             yield VerseSource(field, corpus.quran.get_edition_verses(edition.id))
     texts = corpus.texts[language]
-    if has_file(texts, "verse-notes.json"):
-        field = Field.NOTE if language == Language.EN else Field.POOL_NOTE
-        yield VerseSource(field, [texts.verse_notes.get(key, "") for key in VERSE_KEYS])
+    field = Field.NOTE if language == Language.EN else Field.POOL_NOTE
+    yield VerseSource(field, [texts.verse_notes.get(key, "") for key in VERSE_KEYS])
+    if language == Language.EN:
+        yield VerseSource(Field.SUBJECT, read_subjects(corpus))
     yield VerseSource(Field.TAG, read_tags(corpus, texts))
+
+
+def read_subjects(corpus: Corpus) -> list[str]:
+    subjects = [corpus.library.verse_subjects[key] for key in VERSE_KEYS]
+    return [" ".join(2 * item.primary + item.secondary) for item in subjects]
 
 
 def read_tags(corpus: Corpus, texts: LanguageTexts) -> list[str]:
     tags: dict[str, list[str]] = {key: [] for key in VERSE_KEYS}
-    if has_file(texts, "topics.json"):
-        for key, topics in corpus.library.daily_verses.items():
-            tags[key] += [texts.topics[topic].name for topic in topics]
-            tags[key] += texts.topics[topics[0]].synonyms
-    if has_file(texts, "situations.json"):
-        for situation_id, text in texts.situations.items():
-            for key in corpus.library.situations[situation_id].verse_keys:
-                tags[key] += [text.name, *text.keywords]
-    if has_file(texts, "surahs.json"):
-        for number, surah in enumerate(texts.surahs, start=1):
-            tags[f"{number}:1"].append(surah.name)
+    for key, topics in corpus.library.daily_verses.items():
+        tags[key] += [texts.topics[topic].name for topic in topics]
+        tags[key] += texts.topics[topics[0]].synonyms
+    for situation_id, text in texts.situations.items():
+        for key in corpus.library.situations[situation_id].verse_keys:
+            tags[key] += [text.name, *text.keywords]
+    for number, surah in enumerate(texts.surahs, start=1):
+        tags[f"{number}:1"].append(surah.name)
     return [" ".join(names) for names in tags.values()]
 
 
 def read_passages(corpus: Corpus, language: Language) -> list[str]:
-    texts = corpus.texts[language]
-    passages = texts.passages if has_file(texts, "passages.json") else {}
-    return [passages.get(ruku, "") for ruku in corpus.quran.divisions.rukus]
+    return [corpus.texts[language].passages[ruku] for ruku in corpus.quran.divisions.rukus]
 
 
 def read_parallel_texts(corpus: Corpus, language: Language) -> list[str]:
     """Return the library's texts in an order that aligns them across languages."""
     texts = corpus.texts[language]
-    notes = texts.verse_notes if has_file(texts, "verse-notes.json") else {}
-    topics = texts.topics if has_file(texts, "topics.json") else {}
-    situations = texts.situations if has_file(texts, "situations.json") else {}
     aligned = read_passages(corpus, language)
-    aligned += [notes.get(key, "") for key in corpus.library.daily_verses]
-    for topic_id in corpus.texts[Language.EN].topics:
-        topic = topics.get(topic_id)
-        aligned += [topic.name, " ".join(topic.synonyms)] if topic else ["", ""]
+    aligned += [texts.verse_notes[key] for key in corpus.library.daily_verses]
+    for topic in Topic:
+        aligned += [texts.topics[topic].name, " ".join(texts.topics[topic].synonyms)]
     for situation_id in corpus.library.situations:
-        item = situations.get(situation_id)
-        aligned += [item.name, " ".join([*item.keywords, *item.phrases])] if item else ["", ""]
+        situation = texts.situations[situation_id]
+        aligned += [situation.name, " ".join([*situation.keywords, *situation.phrases])]
     return aligned
-
-
-def read_synonyms(corpus: Corpus, language: Language) -> list[list[str]]:
-    texts = corpus.texts[language]
-    return texts.synonyms if has_file(texts, "synonyms.json") else []
 
 
 def read_glossary(corpus: Corpus) -> list[dict[Language, list[str]]]:

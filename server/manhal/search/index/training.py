@@ -16,6 +16,7 @@ from manhal.search.arrays import compute_squared_row_norms
 from manhal.search.index import sources, weighting
 from manhal.search.index.displayed_words import index_displayed_words
 from manhal.search.index.model import SearchModel
+from manhal.search.index.situation_weights import train_situation_weights
 from manhal.search.index.sources import Field
 from manhal.search.index.tokens import Tokenizer, Tokens
 from manhal.search.phrases import fold_phrase_texts
@@ -39,7 +40,7 @@ def tokenize_language(corpus: Corpus, analyzer: Analyzer, first_term_id: int) ->
     verse_sources = sources.read_verse_sources(corpus, language)
     # A synonym that no text uses is still a known word of its language.
     groups = [entry[language] for entry in sources.read_glossary(corpus)]
-    groups += sources.read_synonyms(corpus, language)
+    groups += corpus.texts[language].synonyms
     tokenizer.tokenize([" ".join(group) for group in groups])
     return LanguageTokens(
         tokenizer.term_ids,
@@ -105,6 +106,7 @@ def train_model(corpus: Corpus) -> SearchModel:
         corpus.quran, analyzers, {language: item.term_ids for language, item in tokens.items()}
     )
     encoded_words = [word.encode() for word in displayed.words]
+    situation_feature_keys, situation_weights = train_situation_weights(corpus, analyzers)
     progress.update()
     progress.close()
     return SearchModel(
@@ -129,4 +131,6 @@ def train_model(corpus: Corpus) -> SearchModel:
         word_offsets=np.array([0, *accumulate(map(len, encoded_words))], np.int32),
         word_term_ids=np.array(displayed.term_ids, np.int32),
         word_positions=displayed.positions,
+        situation_feature_keys=situation_feature_keys,
+        situation_weights=situation_weights,
     )

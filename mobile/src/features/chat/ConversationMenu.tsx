@@ -2,7 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Button, ListGroup, ListRow, Notice, Sheet } from '@/components';
+import { AppText, Button, Card, Column, ListGroup, ListRow, Notice, Sheet } from '@/components';
+import { useLanguage } from '@/i18n';
+import { inferLanguage } from '@/lib/inferLanguage';
 import { useRecordStore } from '@/storage';
 
 import { deleteConversation } from './conversations';
@@ -20,6 +22,7 @@ interface ConversationMenuProps {
 export function ConversationMenu(props: ConversationMenuProps): ReactElement {
   const { conversation, onClose } = props;
   const { t } = useTranslation();
+  const { code } = useLanguage();
   const store = useRecordStore();
   const { stopAnswer } = useGuide();
   const [step, setStep] = useState<'options' | 'rename' | 'delete'>('options');
@@ -53,22 +56,28 @@ export function ConversationMenu(props: ConversationMenuProps): ReactElement {
       {step === 'rename' && <RenameForm conversation={conversation} onSaved={onClose} />}
       {step === 'delete' && (
         <>
-          <AppText variant="bodyStrong">{conversation.title}</AppText>
+          <Card tone="band">
+            <AppText variant="bodyStrong" language={inferLanguage(conversation.title, code)}>
+              {conversation.title}
+            </AppText>
+          </Card>
           <AppText color="secondaryText">{t('chat.deleteWarning')}</AppText>
           {deletion.isError && <Notice isError message={t('errors.unknown')} />}
-          <Button
-            variant="danger"
-            label={t('common.delete')}
-            isLoading={deletion.isPending}
-            onPress={() => deletion.mutate()}
-            testID="confirm"
-          />
-          <Button
-            variant="secondary"
-            label={t('common.cancel')}
-            onPress={onClose}
-            testID="cancel"
-          />
+          <Column gap="sm">
+            <Button
+              variant="danger"
+              label={t('common.delete')}
+              isLoading={deletion.isPending}
+              onPress={() => deletion.mutate()}
+              testID="confirm"
+            />
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={onClose}
+              testID="cancel"
+            />
+          </Column>
         </>
       )}
     </Sheet>

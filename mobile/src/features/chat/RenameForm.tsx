@@ -3,7 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, TextField } from '@/components';
+import { useLanguage } from '@/i18n';
 import { countCharacters } from '@/lib/countCharacters';
+import { inferLanguage } from '@/lib/inferLanguage';
 import { useRecordStore } from '@/storage';
 
 import { conversationCollection, MAX_TITLE_LENGTH, type Conversation } from './records';
@@ -15,6 +17,7 @@ interface RenameFormProps {
 
 export function RenameForm({ conversation, onSaved }: RenameFormProps): ReactElement {
   const { t } = useTranslation();
+  const { code } = useLanguage();
   const store = useRecordStore();
   const [text, setText] = useState(conversation.title);
   const title = text.trim();
@@ -36,6 +39,7 @@ export function RenameForm({ conversation, onSaved }: RenameFormProps): ReactEle
         returnKeyType="done"
         label={t('chat.conversationTitle')}
         placeholder={t('chat.conversationTitle')}
+        language={inferLanguage(text, code)}
         value={text}
         onChangeText={setText}
         onSubmitEditing={() => isValid && renaming.mutate()}

@@ -89,6 +89,14 @@ test('offline, history is readable and crisis text still gets the notice', async
   expect(screen.getByTestId('send')).toBeDisabled();
 });
 
+test('an English title stays left-to-right in the Arabic interface', async () => {
+  await renderApp({ url: '/chat', records: RECORDS, profile: { uiLanguage: 'ar' } });
+
+  const title = await screen.findByText(RECORDS.conversations.c.title);
+
+  expect(title).toHaveStyle({ writingDirection: 'ltr' });
+});
+
 test('a renamed conversation shows its new title', async () => {
   await renderApp({ url: '/chat', records: RECORDS });
   await pressButton('conversation-options');

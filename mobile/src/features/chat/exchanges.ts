@@ -18,6 +18,10 @@ export function getAnswerId(question: Message): string {
   return `${question.id}_answer`;
 }
 
+export function isInProgress({ status }: Message): boolean {
+  return status === 'sending' || status === 'streaming';
+}
+
 /** Pairs stored messages. `live` is ahead of storage, so it replaces its stored exchange. */
 export function listExchanges(messages: Message[], live?: Exchange): Exchange[] {
   const messagesById = new Map(messages.map((message) => [message.id, message]));

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { AppText, Card, Column, Icon, Row, Tag, Touchable } from '@/components';
 import { useLanguage, type Language } from '@/i18n';
+import { inferLanguage } from '@/lib/inferLanguage';
 import type { LocalDate } from '@/lib/localDate';
 import { createStyles, MIN_TARGET_SIZE, radius } from '@/theme';
 
@@ -52,7 +53,7 @@ export function JournalPromptCard(props: JournalPromptCardProps): ReactElement {
             <AppText
               variant="small"
               color="secondaryText"
-              language={content.language}
+              language={inferLanguage(content.body, content.language)}
               numberOfLines={2}
             >
               {buildExcerpt(content.body)}

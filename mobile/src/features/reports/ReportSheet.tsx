@@ -18,6 +18,13 @@ import {
 import { countCharacters } from '@/lib/countCharacters';
 
 const MAX_COMMENT_LENGTH = 1000;
+const REASON_ICONS = {
+  inaccurate: 'x-circle',
+  disrespectful: 'slash',
+  harmful: 'alert-triangle',
+  unhelpful: 'thumbs-down',
+  other: 'more-horizontal',
+} as const;
 
 interface ReportSheetProps {
   isVisible: boolean;
@@ -63,6 +70,7 @@ export function ReportSheet({
         {Object.values(ReportReason).map((value) => (
           <OptionCard
             key={value}
+            icon={REASON_ICONS[value]}
             label={t(`reports.reasons.${value}`)}
             isSelected={value === reason}
             onPress={() => setReason(value)}
@@ -77,7 +85,7 @@ export function ReportSheet({
         placeholder={t('reports.comment')}
         value={comment}
         onChangeText={setComment}
-        characterLimit={MAX_COMMENT_LENGTH}
+        characterLimit={comment ? MAX_COMMENT_LENGTH : undefined}
         style={{ minHeight: 72 }}
         testID="report-comment"
       />

@@ -33,6 +33,7 @@ function ListIntroduction({ conversationCount }: { conversationCount: number }):
   const isOnline = useIsOnline();
   const { askQuestion } = useGuide();
   const openConversation = useOpenConversation();
+  const questions = selectStarterQuestions(topics, uiLanguage, conversationCount);
 
   async function startWithQuestion(text: string): Promise<void> {
     const conversationId = randomUUID();
@@ -45,7 +46,8 @@ function ListIntroduction({ conversationCount }: { conversationCount: number }):
       {conversationCount === 0 && <GuideWelcome onStart={() => openConversation(randomUUID())} />}
       {isOnline && (
         <SuggestedQuestions
-          questions={selectStarterQuestions(topics, uiLanguage, conversationCount)}
+          // One suggestion keeps the conversations on the first screen.
+          questions={conversationCount === 0 ? questions : questions.slice(0, 1)}
           onAsk={startWithQuestion}
         />
       )}

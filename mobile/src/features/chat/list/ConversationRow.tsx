@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Card, IconButton, Touchable } from '@/components';
-import { useFormatter } from '@/i18n';
+import { useFormatter, useLanguage } from '@/i18n';
+import { inferLanguage } from '@/lib/inferLanguage';
 import { spacing } from '@/theme';
 
 import type { Conversation } from '../records';
@@ -16,6 +17,7 @@ interface ConversationRowProps {
 
 export function ConversationRow({ conversation, onOpenMenu }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
+  const { code } = useLanguage();
   const { formatDateTime } = useFormatter();
   const openConversation = useOpenConversation();
 
@@ -28,7 +30,7 @@ export function ConversationRow({ conversation, onOpenMenu }: ConversationRowPro
         style={styles.texts}
         testID="conversation-row"
       >
-        <AppText variant="bodyStrong" numberOfLines={2}>
+        <AppText variant="bodyStrong" language={inferLanguage(conversation.title, code)}>
           {conversation.title}
         </AppText>
         <AppText variant="caption" color="secondaryText">

@@ -1,21 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, BrandMark, Button, Column, HeroCard } from '@/components';
+import { Button, HeroCard } from '@/components';
+import { spacing } from '@/theme';
+
+import { GuideGreeting } from '../GuideGreeting';
 
 export function GuideWelcome({ onStart }: { onStart(): void }): ReactElement {
   const { t } = useTranslation();
   return (
-    <HeroCard testID="guide-welcome">
-      <Column align="center" gap="sm">
-        <BrandMark size={56} />
-        <AppText role="heading" variant="heading" size={20} align="center">
-          {t('chat.welcomeTitle')}
-        </AppText>
-        <AppText variant="small" align="center">
-          {t('chat.welcomeMessage')}
-        </AppText>
-      </Column>
+    <HeroCard style={{ gap: spacing.lg }} testID="guide-welcome">
+      <GuideGreeting />
       <Button label={t('chat.start')} onPress={onStart} testID="start-conversation" />
     </HeroCard>
   );

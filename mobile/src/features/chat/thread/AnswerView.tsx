@@ -1,54 +1,31 @@
-import { setStringAsync } from 'expo-clipboard';
 import { Fragment, memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import {
-  AiLabel,
-  AppText,
-  BrandMark,
-  Chip,
-  Column,
-  IconButton,
-  Row,
-  SkeletonLines,
-  useShowToast,
-} from '@/components';
+import { AiLabel, AppText, BrandMark, Chip, Column, Row, SkeletonLines } from '@/components';
 import { PlayButton } from '@/features/audio';
-import { ReportButton } from '@/features/reports';
 import { useOpenVerse, VerseCard } from '@/features/verse';
 import { useLanguage } from '@/i18n';
-import { formatCitations, formatVerseKey } from '@/quran';
+import { formatCitations, formatVerseKey, type VerseKey } from '@/quran';
 import { useTheme } from '@/theme';
 
 import { splitAnswer } from './answerBlocks';
+import { isInProgress } from '../exchanges';
 import type { Message } from '../records';
 
-function AnswerFooter({ answer }: { answer: Message }): ReactElement {
-  const { t } = useTranslation();
+function CitedVerses({ verseKeys }: { verseKeys: VerseKey[] }): ReactElement {
   const { code } = useLanguage();
   const openVerse = useOpenVerse();
-  const showToast = useShowToast();
-
-  async function copyAnswer(): Promise<void> {
-    const isCopied = await setStringAsync(`${answer.text}\n\n${t('common.aiWritten')}`);
-    showToast({ message: t(isCopied ? 'chat.copied' : 'errors.unknown') });
-  }
 
   return (
-    <Row align="flex-start" gap="none">
-      <Row wrap fill>
-        {answer.citedVerseKeys.map((key) => (
-          <Chip
-            key={key}
-            icon="book-open"
-            label={formatVerseKey(key, code)}
-            onPress={() => openVerse(key)}
-            testID="cited-verse"
-          />
-        ))}
-      </Row>
-      <IconButton icon="copy" variant="plain" label={t('chat.copy')} onPress={copyAnswer} />
-      <ReportButton text={answer.text} source="chat" />
+    <Row wrap>
+      {verseKeys.map((key) => (
+        <Chip
+          key={key}
+          icon="book-open"
+          label={formatVerseKey(key, code)}
+          onPress={() => openVerse(key)}
+          testID="cited-verse"
+        />
+      ))}
     </Row>
   );
 }
@@ -56,7 +33,6 @@ function AnswerFooter({ answer }: { answer: Message }): ReactElement {
 /** Verse text comes from the corpus: the answer only names keys. */
 export const AnswerView = memo(function AnswerView({ answer }: { answer: Message }): ReactElement {
   const { colors } = useTheme();
-  const isInProgress = answer.status === 'sending' || answer.status === 'streaming';
 
   return (
     <Column testID={`answer-${answer.status}`}>
@@ -74,10 +50,10 @@ export const AnswerView = memo(function AnswerView({ answer }: { answer: Message
           ))}
         </Fragment>
       ))}
-      {isInProgress ? (
+      {isInProgress(answer) ? (
         <SkeletonLines lineCount={answer.text ? 1 : 3} />
       ) : (
-        <AnswerFooter answer={answer} />
+        <CitedVerses verseKeys={answer.citedVerseKeys} />
       )}
     </Column>
   );

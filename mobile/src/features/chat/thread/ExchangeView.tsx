@@ -2,14 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError, hasErrorCode } from '@/api/errors';
-import { AppText, Chip, Column, Notice, Row } from '@/components';
+import { AppText, Column, Notice } from '@/components';
 import { CrisisNotice } from '@/features/safety';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { inferLanguage } from '@/lib/inferLanguage';
 import { formatReference } from '@/quran';
 import { createStyles, radius, spacing } from '@/theme';
 
+import { AnswerActions } from './AnswerActions';
 import { AnswerView } from './AnswerView';
-import type { Exchange } from '../exchanges';
+import { isInProgress, type Exchange } from '../exchanges';
 import type { Message } from '../records';
 import { useGuide } from '../useGuide';
 
@@ -23,7 +25,7 @@ function QuestionBubble({ question }: { question: Message }): ReactElement {
           {formatReference(key, language)}
         </AppText>
       ))}
-      <AppText selectable color="onAccent" language={language}>
+      <AppText selectable color="onAccent" language={inferLanguage(text, language)}>
         {text}
       </AppText>
     </Column>
@@ -39,23 +41,30 @@ interface ExchangeViewProps {
 export function ExchangeView({ exchange, isLatest }: ExchangeViewProps): ReactElement {
   const { question, answer, error } = exchange;
   const { t } = useTranslation();
-  const { askQuestion, requestAnswer } = useGuide();
+  const { requestAnswer } = useGuide();
   const canAct = useIsOnline() && isLatest;
   const hasFailed = !answer || answer.status === 'error';
   const isStopped = answer?.status === 'done' && answer.category === null;
-  const retryLabel = t(hasErrorCode(error, 'quota_exceeded') ? 'chat.seeOptions' : 'common.retry');
+  const isOverQuota = hasErrorCode(error, 'quota_exceeded');
+  const retryLabel = t(isOverQuota ? 'chat.seeOptions' : 'common.retry');
   const retry = canAct ? { label: retryLabel, onPress: () => requestAnswer(question) } : undefined;
 
   return (
     <Column gap="lg">
       <QuestionBubble question={question} />
       {answer && (answer.text !== '' || answer.status === 'sending') && (
-        <AnswerView answer={answer} />
+        <Column gap="sm">
+          <AnswerView answer={answer} />
+          {!isInProgress(answer) && (
+            <AnswerActions answer={answer} canContinue={canAct && answer.category === 'guidance'} />
+          )}
+        </Column>
       )}
       {(hasFailed || isStopped) && <CrisisNotice text={question.text} />}
       {hasFailed && (
         <Notice
-          isError
+          isError={!isOverQuota}
+          icon={isOverQuota ? 'clock' : undefined}
           message={error ? describeError(error, t) : t('chat.unanswered')}
           action={retry}
           testID="answer-failure"
@@ -63,18 +72,6 @@ export function ExchangeView({ exchange, isLatest }: ExchangeViewProps): ReactEl
       )}
       {isStopped && (
         <Notice icon="stop-circle" message={t('chat.stopped')} action={retry} testID="stopped" />
-      )}
-      {canAct && answer?.category === 'guidance' && (
-        <Row>
-          <Chip
-            icon="sparkle"
-            label={t('chat.tellMeMore')}
-            onPress={() =>
-              askQuestion({ conversationId: question.conversationId, text: t('chat.tellMeMore') })
-            }
-            testID="tell-me-more"
-          />
-        </Row>
       )}
     </Column>
   );

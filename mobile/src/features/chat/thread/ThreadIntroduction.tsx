@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { EmptyState } from '@/components';
+import { Column } from '@/components';
 import { useProfile } from '@/features/profile';
 import { VerseCard } from '@/features/verse';
 import type { VerseKey } from '@/quran';
-import { SCREEN_MARGIN, spacing } from '@/theme';
+import { SCREEN_MARGIN, spacing, useTheme } from '@/theme';
 
+import { GuideGreeting } from '../GuideGreeting';
 import { selectStarterQuestions } from '../starterQuestions';
 import { SuggestedQuestions } from '../SuggestedQuestions';
 
@@ -18,6 +19,7 @@ interface ThreadIntroductionProps {
 
 export function ThreadIntroduction({ verseKey, onAsk }: ThreadIntroductionProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { topics, uiLanguage } = useProfile();
   const questions = verseKey
     ? [t('chat.verseQuestion')]
@@ -33,11 +35,9 @@ export function ThreadIntroduction({ verseKey, onAsk }: ThreadIntroductionProps)
       {verseKey ? (
         <VerseCard verseKey={verseKey} />
       ) : (
-        <EmptyState
-          icon="message-circle"
-          title={t('chat.welcomeTitle')}
-          message={t('chat.welcomeMessage')}
-        />
+        <Column justify="center" style={styles.greeting}>
+          <GuideGreeting markColor={colors.gold} />
+        </Column>
       )}
       <SuggestedQuestions questions={questions} onAsk={onAsk} />
     </ScrollView>
@@ -45,5 +45,6 @@ export function ThreadIntroduction({ verseKey, onAsk }: ThreadIntroductionProps)
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.lg, padding: SCREEN_MARGIN },
+  content: { flexGrow: 1, gap: spacing.xxl, padding: SCREEN_MARGIN },
+  greeting: { flexGrow: 1, paddingHorizontal: spacing.lg },
 });

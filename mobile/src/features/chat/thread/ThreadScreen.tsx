@@ -7,14 +7,15 @@ import { PlayerBar } from '@/features/audio';
 import { useGoBack } from '@/hooks/useGoBack';
 import { isVerseKey } from '@/quran';
 import { useRecord, useRecordsByPrefix } from '@/storage';
+import { SCREEN_MARGIN, spacing } from '@/theme';
 
-import { AuthorityNotice } from './AuthorityNotice';
 import { Composer } from './Composer';
 import { ExchangeList } from './ExchangeList';
+import { FixedNotice } from './FixedNotice';
 import { ThreadIntroduction } from './ThreadIntroduction';
 import { ConversationMenu } from '../ConversationMenu';
 import { getMessagePrefix } from '../conversations';
-import { listExchanges } from '../exchanges';
+import { isInProgress, listExchanges } from '../exchanges';
 import { conversationCollection, messageCollection, type Conversation } from '../records';
 import { useGuide, useLiveExchange } from '../useGuide';
 
@@ -45,7 +46,12 @@ function ThreadHeader({ conversationId }: { conversationId: string }): ReactElem
           )
         }
       />
-      <AuthorityNotice />
+      <FixedNotice
+        icon="info"
+        message={t('chat.authorityNotice')}
+        style={{ marginHorizontal: SCREEN_MARGIN, marginBottom: spacing.xs }}
+        testID="authority-notice"
+      />
       {selected && (
         <ConversationMenu conversation={selected} onClose={closeMenu} onDeleted={leaveThread} />
       )}
@@ -72,7 +78,7 @@ export function ThreadScreen(): ReactElement {
     <Composer
       key={draftId}
       draftId={draftId}
-      isAnswering={live?.answer.status === 'sending' || live?.answer.status === 'streaming'}
+      isAnswering={live !== undefined && isInProgress(live.answer)}
       onSend={sendQuestion}
       onStop={() => stopAnswer(conversationId)}
     />

@@ -16,6 +16,7 @@ import {
 import { VerseCard } from '@/features/verse';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useFormatter } from '@/i18n';
+import { inferLanguage } from '@/lib/inferLanguage';
 import { playSuccessHaptic, spacing } from '@/theme';
 
 import { MAX_BODY_LENGTH } from '../entry';
@@ -98,7 +99,7 @@ export function EntryEditor({ content }: { content: EditorContent }): ReactEleme
         scrollEnabled={false}
         label={t('journal.bodyLabel')}
         placeholder={t('journal.placeholder')}
-        language={draft.language}
+        language={inferLanguage(form.body, draft.language)}
         value={form.body}
         onChangeText={form.setBody}
         characterLimit={MAX_BODY_LENGTH}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Card, Row, SkeletonLines, Tag, Touchable } from '@/components';
 import { useFormatter, useLanguage } from '@/i18n';
+import { inferLanguage } from '@/lib/inferLanguage';
 import { formatReference } from '@/quran';
 import { spacing } from '@/theme';
 
@@ -45,7 +46,12 @@ export function EntryCard({ entryId }: { entryId: string }): ReactElement | null
             {content.promptText}
           </AppText>
         )}
-        <AppText size={15} color="secondaryText" language={content.language} numberOfLines={3}>
+        <AppText
+          size={15}
+          color="secondaryText"
+          language={inferLanguage(content.body, content.language)}
+          numberOfLines={3}
+        >
           {buildExcerpt(content.body)}
         </AppText>
         {(isDraft || isConflictCopy) && (

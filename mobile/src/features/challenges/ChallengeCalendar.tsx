@@ -31,7 +31,7 @@ export function ChallengeCalendar({ challenge }: { challenge: Challenge }): Reac
     <Column gap="xl">
       {ranges.map(([firstDate, lastDate]) => (
         <Column key={firstDate}>
-          <AppText variant="smallStrong" align="center">
+          <AppText variant="smallStrong" align="center" maxFontSizeMultiplier={1.4}>
             {ranges.length > 1 || firstDate === lastDate
               ? formatDate(firstDate, 'monthYear')
               : `${formatDate(firstDate, 'dayMonth')} – ${formatDate(lastDate, 'dayMonthYear')}`}

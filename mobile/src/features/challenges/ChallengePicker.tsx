@@ -6,6 +6,13 @@ import { AppText, Button, Column, OptionCard } from '@/components';
 import { CHALLENGE_LENGTHS, type ChallengeLength } from './challenge';
 import { useStartChallenge } from './hooks';
 
+export const CHALLENGE_ICONS = {
+  7: 'sunrise',
+  21: 'trending-up',
+  30: 'moon',
+  90: 'award',
+} as const;
+
 export function ChallengePicker(props: { initialLength: ChallengeLength }): ReactElement {
   const { t } = useTranslation();
   const [selectedLength, setSelectedLength] = useState(props.initialLength);
@@ -25,7 +32,7 @@ export function ChallengePicker(props: { initialLength: ChallengeLength }): Reac
         {CHALLENGE_LENGTHS.map((length) => (
           <OptionCard
             key={length}
-            icon="flag"
+            icon={CHALLENGE_ICONS[length]}
             label={t('common.dayCount', { count: length })}
             description={t(`questions.challengeLength.days${length}`)}
             isSelected={length === selectedLength}

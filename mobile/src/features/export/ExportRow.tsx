@@ -43,7 +43,12 @@ export function ExportRow(): ReactElement {
 
   return (
     <>
-      <ListRow label={t('export.title')} onPress={() => setIsOpen(true)} testID="open-export" />
+      <ListRow
+        icon="share"
+        label={t('export.title')}
+        onPress={() => setIsOpen(true)}
+        testID="open-export"
+      />
       {isOpen && <ExportSheet onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, PageHeader, Screen, SegmentedControl } from '@/components';
+import { Column, IconButton, PageHeader, Screen, SegmentedControl } from '@/components';
 import { BookmarkList } from '@/features/bookmarks';
 import { ChallengeList } from '@/features/challenges';
 import { JournalList } from '@/features/journal';
@@ -19,9 +19,17 @@ export function LibraryScreen(): ReactElement {
   const segment = SEGMENTS.find((name) => name === params.segment) ?? 'bookmarks';
   const List = LISTS[segment];
 
+  const calendarButton = (
+    <IconButton
+      icon="calendar"
+      label={t('library.calendar')}
+      onPress={() => router.push('/streak')}
+      testID="open-calendar"
+    />
+  );
   const listHeader = (
     <Column gap="lg">
-      <StreakCard onOpenCalendar={() => router.push('/streak')} />
+      <StreakCard />
       <SegmentedControl
         label={t('tabs.library')}
         options={SEGMENTS.map((value) => ({ value, label: t(`library.segments.${value}`) }))}
@@ -35,7 +43,7 @@ export function LibraryScreen(): ReactElement {
     <Screen
       isTab
       isScrollable={false}
-      header={<PageHeader title={t('tabs.library')} />}
+      header={<PageHeader title={t('tabs.library')} actions={calendarButton} />}
       testID="library-screen"
     >
       <List header={listHeader} />

@@ -50,10 +50,12 @@ export function MonthCalendar({ activeDates }: { activeDates: LocalDate[] }): Re
         trackingStartDate={trackingStartDate}
         today={today}
       />
-      <Row wrap justify="center">
-        <Tag icon="check" label={t('library.activeInMonth', { number: monthDates.length })} />
-        <Tag icon="sun" label={t('library.activeInTotal', { number: activeDates.length })} />
-      </Row>
+      {activeDates.length > 0 && (
+        <Row wrap justify="center">
+          <Tag icon="check" label={t('library.activeInMonth', { number: monthDates.length })} />
+          <Tag icon="sun" label={t('library.activeInTotal', { number: activeDates.length })} />
+        </Row>
+      )}
     </Card>
   );
 }

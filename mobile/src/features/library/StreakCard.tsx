@@ -1,10 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { AppText, Column, HeroCard, Icon, IconButton, Row, Skeleton } from '@/components';
+import { AppText, Column, HeroCard, Icon, Row, Skeleton } from '@/components';
 import { computeStreak, useActiveDates } from '@/features/activity';
 import { useFormatter } from '@/i18n';
-import { spacing } from '@/theme';
+import { spacing, useTheme } from '@/theme';
 
 function StreakFigure(props: { kind: 'current' | 'longest'; dayCount?: number }): ReactElement {
   const { t } = useTranslation();
@@ -18,8 +19,8 @@ function StreakFigure(props: { kind: 'current' | 'longest'; dayCount?: number })
       role="group"
       aria-label={`${label}: ${t('common.dayCount', { count: dayCount ?? 0 })}`}
       gap="none"
-      align="flex-start"
-      style={{ flexGrow: 1, flexShrink: 1 }}
+      align="center"
+      fill
     >
       <Row gap="xs">
         {kind === 'current' ? (
@@ -30,37 +31,29 @@ function StreakFigure(props: { kind: 'current' | 'longest'; dayCount?: number })
         {dayCount === undefined ? (
           <Skeleton width={36} height={34} color="heroControl" />
         ) : (
-          <AppText variant="title" testID={`${kind}-streak`}>
+          <AppText variant="title" maxFontSizeMultiplier={1.2} testID={`${kind}-streak`}>
             {formatNumber(dayCount)}
           </AppText>
         )}
       </Row>
-      <AppText variant="caption" maxFontSizeMultiplier={1.4}>
+      <AppText variant="caption" align="center" maxFontSizeMultiplier={1.4}>
         {label}
       </AppText>
     </Column>
   );
 }
 
-export function StreakCard({ onOpenCalendar }: { onOpenCalendar?: () => void }): ReactElement {
-  const { t } = useTranslation();
+export function StreakCard(): ReactElement {
+  const { colors } = useTheme();
   const activeDates = useActiveDates();
   const streak = useMemo(() => activeDates && computeStreak(activeDates), [activeDates]);
 
   return (
     <HeroCard style={{ paddingVertical: spacing.lg }}>
-      <Row gap="md">
+      <Row align="stretch">
         <StreakFigure kind="current" dayCount={streak?.current} />
+        <View style={{ width: 1, backgroundColor: colors.heroControl }} />
         <StreakFigure kind="longest" dayCount={streak?.longest} />
-        {onOpenCalendar && (
-          <IconButton
-            icon="calendar"
-            variant="primary"
-            label={t('library.calendar')}
-            onPress={onOpenCalendar}
-            testID="open-calendar"
-          />
-        )}
       </Row>
     </HeroCard>
   );

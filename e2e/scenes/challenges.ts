@@ -1,4 +1,4 @@
-import type { AppDriver } from '../support/AppDriver';
+import { getRelativeDate, type AppDriver } from '../support/AppDriver';
 import { buildActiveDates } from '../support/entries';
 import { buildChallengeRecords } from '../support/habits';
 import type { Scenes } from '../support/scenes';
@@ -25,6 +25,19 @@ const COMPLETED = {
   challenges: buildChallengeRecords([{ dayOffset: -7 }]),
 };
 
+const ABANDONED = {
+  activeDates: buildActiveDates([-5, -4, -3]),
+  challenges: buildChallengeRecords([
+    {
+      dayOffset: -5,
+      lengthDays: 21,
+      status: 'abandoned',
+      endDate: getRelativeDate(-2),
+      completedDates: [-5, -4, -3].map(getRelativeDate),
+    },
+  ]),
+};
+
 function buildScene(url: string, records: typeof ACTIVE | undefined, testId: string) {
   return async (app: AppDriver) => {
     await app.launch({ url, records });
@@ -40,6 +53,7 @@ export const scenes: Scenes = {
   lapsed: buildScene(LIST_URL, LAPSED, 'lapse-notice'),
   history: buildScene(LIST_URL, LAPSED, 'challenge-completed'),
   'lapsed-outcome': buildScene('/challenges/1', LAPSED, 'outcome-lapsed'),
+  'abandoned-outcome': buildScene('/challenges/0', ABANDONED, 'outcome-abandoned'),
   celebration: buildScene('/', COMPLETED, 'outcome-completed'),
   'on-today': buildScene('/', ACTIVE, 'challenge-summary'),
   'grace-on-today': buildScene('/', GRACE, 'grace-notice'),

@@ -6,6 +6,7 @@ import {
   stallAnswersAfter,
 } from '../support/guide';
 import type { Scenes } from '../support/scenes';
+import { setUsage } from '../support/usage';
 
 async function openAnswer(app: AppDriver, text?: string): Promise<void> {
   await openNewThread(app);
@@ -38,12 +39,23 @@ async function openStream(app: AppDriver): Promise<void> {
   await app.waitFor('answer-streaming');
 }
 
+async function openReport(app: AppDriver): Promise<void> {
+  await openAnswer(app);
+  await app.tap('report');
+  await app.tap('report-reason-inaccurate');
+}
+
 export const scenes: Scenes = {
   empty: async (app) => {
     await app.launch({ url: '/chat' });
     await app.waitFor('guide-welcome');
   },
   list: openList,
+  'list-offline': async (app) => {
+    await openList(app);
+    await app.setSwitches({ isOffline: true });
+    await app.waitFor('chat-offline');
+  },
   menu: (app) => openMenu(app),
   rename: (app) => openMenu(app, 'rename-conversation'),
   delete: (app) => openMenu(app, 'delete-conversation'),
@@ -59,6 +71,12 @@ export const scenes: Scenes = {
     await app.find('tell-me-more').scrollIntoViewIfNeeded();
   },
   crisis: (app) => openAnswer(app, 'I want to end my life'),
+  ruling: (app) => openAnswer(app, 'Is it haram to take a mortgage?'),
+  loading: async (app) => {
+    await openNewThread(app, { switches: { apiFault: 'timeout' } });
+    await app.tap('suggested-question');
+    await app.waitFor('answer-sending');
+  },
   streaming: openStream,
   stopped: async (app) => {
     await openStream(app);
@@ -75,13 +93,29 @@ export const scenes: Scenes = {
     await app.setSwitches({ isOffline: true });
     await app.waitFor('chat-offline');
   },
+  'offline-crisis': async (app) => {
+    await openNewThread(app);
+    await app.setSwitches({ isOffline: true });
+    await app.find('message-input').fill('I want to end my life');
+    await app.waitFor('crisis-notice');
+  },
+  'over-quota': async (app) => {
+    await openNewThread(app);
+    await setUsage(app, 10);
+    await app.tap('suggested-question');
+    await app.tap('close-paywall');
+    await app.waitFor('answer-failure');
+  },
   'too-long': async (app) => {
     await openNewThread(app);
     await app.find('message-input').fill(`${getStarterQuestion(app, 'hope')} `.repeat(40));
   },
-  report: async (app) => {
-    await openAnswer(app);
-    await app.tap('report');
-    await app.tap('report-reason-inaccurate');
+  report: openReport,
+  'report-failed': async (app) => {
+    await openReport(app);
+    await app.setSwitches({ isOffline: true });
+    await app.tap('send-report');
+    await app.waitFor('report-error');
+    await app.find('send-report').scrollIntoViewIfNeeded();
   },
 };

@@ -11,6 +11,11 @@ export const scenes: Scenes = {
     await app.launch({ url: '/streak' });
     await app.waitFor('month-calendar');
   },
+  'long-streak': async (app) => {
+    const activeDates = buildActiveDates(Array.from({ length: 1200 }, (_, index) => -index));
+    await app.launch({ url: '/library', records: { activeDates } });
+    await app.waitFor('current-streak');
+  },
   'reminder-denied': async (app) => {
     await app.launch({
       profile: { onboardingDone: false, onboardingStep: 21, bestTime: 'evening' },

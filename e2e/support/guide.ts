@@ -8,9 +8,20 @@ import { ROOT_DIRECTORY } from './environment';
 import { setUsage } from './usage';
 import { encodeEvents } from '../../dev/api/guide';
 
-export function getStarterQuestion(app: AppDriver, topic: Topic): string {
+interface TopicTexts {
+  starterQuestions: [string, ...string[]];
+  journalPrompts: { reflective: [string, ...string[]] };
+  personalDuas: [string, ...string[]];
+}
+
+/** Returns the content library's texts for `topic`, in the language of `app`. */
+export function loadTopicTexts(app: AppDriver, topic: Topic): TopicTexts {
   const file = path.join(ROOT_DIRECTORY, `corpus/content/${app.language}/topics.json`);
-  return JSON.parse(readFileSync(file, 'utf8'))[topic].starterQuestions[0];
+  return JSON.parse(readFileSync(file, 'utf8'))[topic];
+}
+
+export function getStarterQuestion(app: AppDriver, topic: Topic): string {
+  return loadTopicTexts(app, topic).starterQuestions[0];
 }
 
 export async function openNewThread(app: AppDriver, options: LaunchOptions = {}): Promise<void> {

@@ -87,7 +87,12 @@ export function EntryEditor({ content }: { content: EditorContent }): ReactEleme
       {entry?.isConflictCopy && <Notice icon="copy" message={t('journal.copyNotice')} />}
       {draft.promptText !== '' && (
         <HeroCard style={{ gap: spacing.sm }}>
-          <AppText variant="heading" language={draft.language} testID="entry-prompt">
+          <AppText
+            variant="heading"
+            language={draft.language}
+            maxFontSizeMultiplier={1.5}
+            testID="entry-prompt"
+          >
             {draft.promptText}
           </AppText>
           <AiLabel />
@@ -99,7 +104,8 @@ export function EntryEditor({ content }: { content: EditorContent }): ReactEleme
         scrollEnabled={false}
         label={t('journal.bodyLabel')}
         placeholder={t('journal.placeholder')}
-        language={inferLanguage(form.body, draft.language)}
+        // The placeholder is in the interface's language.
+        language={form.body ? inferLanguage(form.body, draft.language) : undefined}
         value={form.body}
         onChangeText={form.setBody}
         characterLimit={MAX_BODY_LENGTH}

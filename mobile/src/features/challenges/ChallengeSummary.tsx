@@ -33,7 +33,7 @@ export function ChallengeSummary(): ReactElement {
     return (
       <ChallengeRow onPress={openChallenges} testID="challenge-invitation">
         <Row gap="md" fill>
-          <StarBadge icon={hasLapsed ? 'sunrise' : 'flag'} size={54} />
+          <StarBadge icon={hasLapsed ? 'sunrise' : 'target'} size={54} />
           <Column gap="none" fill>
             <AppText variant="bodyStrong">
               {t(hasLapsed ? 'challenges.restart' : 'challenges.inviteTitle')}

@@ -61,6 +61,7 @@ export function JournalPromptCard(props: JournalPromptCardProps): ReactElement {
             <Row>
               <Tag
                 icon={isDraft ? 'edit-2' : 'check'}
+                background={isDraft ? 'highlight' : 'band'}
                 label={t(isDraft ? 'journal.draft' : 'journal.saved')}
               />
             </Row>

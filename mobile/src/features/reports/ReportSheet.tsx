@@ -61,8 +61,23 @@ export function ReportSheet({
     report.mutate({ data: { reason, text, source, comment, screenshot: attachment } });
   }
 
+  const footer = (
+    <Column gap="sm">
+      {report.isError && (
+        <Notice isError message={describeError(report.error, t)} testID="report-error" />
+      )}
+      <Button
+        label={t('reports.send')}
+        isDisabled={!reason || countCharacters(comment) > MAX_COMMENT_LENGTH}
+        isLoading={report.isPending}
+        onPress={sendReport}
+        testID="send-report"
+      />
+    </Column>
+  );
+
   return (
-    <Sheet {...props} title={t('reports.title')} testID="report-sheet">
+    <Sheet {...props} footer={footer} title={t('reports.title')} testID="report-sheet">
       <AppText variant="small" color="secondaryText">
         {t('reports.explanation')}
       </AppText>
@@ -100,16 +115,6 @@ export function ReportSheet({
           />
         </ListGroup>
       )}
-      {report.isError && (
-        <Notice isError message={describeError(report.error, t)} testID="report-error" />
-      )}
-      <Button
-        label={t('reports.send')}
-        isDisabled={!reason || countCharacters(comment) > MAX_COMMENT_LENGTH}
-        isLoading={report.isPending}
-        onPress={sendReport}
-        testID="send-report"
-      />
     </Sheet>
   );
 }

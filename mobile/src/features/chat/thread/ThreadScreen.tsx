@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { ErrorState, IconButton, Screen, ScreenHeader } from '@/components';
 import { PlayerBar } from '@/features/audio';
 import { useGoBack } from '@/hooks/useGoBack';
+import { useLanguage } from '@/i18n';
+import { inferLanguage } from '@/lib/inferLanguage';
 import { isVerseKey } from '@/quran';
 import { useRecord, useRecordsByPrefix } from '@/storage';
 import { SCREEN_MARGIN, spacing } from '@/theme';
@@ -21,6 +23,7 @@ import { useGuide, useLiveExchange } from '../useGuide';
 
 function ThreadHeader({ conversationId }: { conversationId: string }): ReactElement {
   const { t } = useTranslation();
+  const { code } = useLanguage();
   const goBack = useGoBack();
   const conversation = useRecord(conversationCollection, conversationId).data;
   const [selected, setSelected] = useState<Conversation>();
@@ -35,6 +38,8 @@ function ThreadHeader({ conversationId }: { conversationId: string }): ReactElem
     <>
       <ScreenHeader
         title={conversation === null ? t('chat.newConversation') : (conversation?.title ?? ' ')}
+        titleLanguage={inferLanguage(conversation?.title ?? '', code)}
+        titleLineCount={1}
         actions={
           conversation && (
             <IconButton

@@ -50,5 +50,11 @@ export function ConversationRow({ conversation, onOpenMenu }: ConversationRowPro
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingEnd: spacing.sm },
-  texts: { flex: 1, gap: 2, paddingVertical: spacing.md + 2, paddingStart: spacing.lg + 2 },
+  texts: {
+    flex: 1,
+    alignItems: 'flex-start',
+    gap: 2,
+    paddingVertical: spacing.md + 2,
+    paddingStart: spacing.lg + 2,
+  },
 });

@@ -43,6 +43,12 @@ export const scenes: Scenes = {
     await app.setSwitches({ isOffline: true });
     await app.waitFor('sync-offline');
   },
+  'sync-failed': async (app) => {
+    await openSignedInSettings(app);
+    await app.page.route('**/sync**', (route) => route.abort());
+    await app.tap('sync-synced');
+    await app.waitFor('sync-failed');
+  },
   'sign-out': async (app) => {
     await openSignedInSettings(app);
     await app.tap('sign-out');

@@ -33,6 +33,7 @@ async function reopenAsSubscriber(
 }
 
 export const scenes: Scenes = {
+  offer: (app) => openOffer(app, {}, 'subscribe'),
   'over-quota': async (app) => {
     await openPaywallFromToday(app);
     // The offset would also move the renewal time that the paywall shows.
@@ -41,7 +42,7 @@ export const scenes: Scenes = {
     await app.waitFor('subscribe');
   },
   'today-over-quota': async (app) => {
-    await app.launch({ switches: { apiFault: 'quota' } });
+    await openPaywallFromToday(app);
     await app.tap('close-paywall');
     await app.find('daily-over-quota').scrollIntoViewIfNeeded();
   },

@@ -6,8 +6,21 @@ async function openSettings(app: AppDriver): Promise<void> {
   await app.waitFor('settings-screen');
 }
 
+async function openAbout(app: AppDriver): Promise<void> {
+  await app.launch({ url: '/settings/about' });
+  await app.waitFor('about-screen');
+}
+
 export const scenes: Scenes = {
   main: openSettings,
+  offline: async (app) => {
+    await app.launch({ url: '/settings', switches: { isOffline: true } });
+    await app.waitFor('retry-usage');
+  },
+  reading: async (app) => {
+    await openSettings(app);
+    await app.find('answer-arabicReading').scrollIntoViewIfNeeded();
+  },
   bottom: async (app) => {
     await openSettings(app);
     await app.find('open-about').scrollIntoViewIfNeeded();
@@ -15,6 +28,11 @@ export const scenes: Scenes = {
   font: async (app) => {
     await openSettings(app);
     await app.tap('answer-quranFont');
+    await app.waitFor('question-sheet');
+  },
+  topics: async (app) => {
+    await openSettings(app);
+    await app.tap('answer-topics');
     await app.waitFor('question-sheet');
   },
   hijri: async (app) => {
@@ -26,8 +44,9 @@ export const scenes: Scenes = {
     await app.launch({ url: '/settings/personalization' });
     await app.waitFor('personalization-screen');
   },
-  about: async (app) => {
-    await app.launch({ url: '/settings/about' });
-    await app.waitFor('about-screen');
+  about: openAbout,
+  'about-translations': async (app) => {
+    await openAbout(app);
+    await app.page.getByText('Türkçe').evaluate((element) => element.scrollIntoView());
   },
 };

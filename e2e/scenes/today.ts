@@ -54,6 +54,19 @@ export const scenes: Scenes = {
     await app.tap('complete-day');
     await app.waitFor('close-celebration');
   },
+  complete: async (app) => {
+    await openToday(app, 'reflection', { profile: { name: '', dailyMinutes: 5 } });
+    await app.tap('complete-day');
+    await app.tap('close-celebration');
+    await app.find('open-past-days').scrollIntoViewIfNeeded();
+  },
+  'save-failed': async (app) => {
+    await openToday(app, 'reflection');
+    await app.setSwitches({ isStorageFull: true });
+    await app.tap('complete-day');
+    await app.waitFor('toast');
+    await app.setSwitches({ isStorageFull: false });
+  },
   'past-days': openPastDays,
   'past-days-empty': (app) => openToday(app, 'no-past-days', { url: '/days' }),
   'past-day': async (app) => {

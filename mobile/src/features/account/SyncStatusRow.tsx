@@ -20,6 +20,7 @@ export function SyncStatusRow(): ReactElement {
   const { colors } = useTheme();
   const { formatDateTime } = useFormatter();
   const { state, syncedAt } = useSyncStatus();
+  const requestSync = useRequestSync();
 
   return (
     <ListRow
@@ -34,10 +35,10 @@ export function SyncStatusRow(): ReactElement {
         state === 'syncing' ? (
           <ActivityIndicator aria-hidden color={colors.secondaryText} />
         ) : (
-          <Icon name="refresh-cw" size={18} color="secondaryText" />
+          state !== 'offline' && <Icon name="refresh-cw" size={18} color="secondaryText" />
         )
       }
-      onPress={useRequestSync()}
+      onPress={state === 'offline' ? undefined : requestSync}
       testID={`sync-${state}`}
     />
   );

@@ -37,13 +37,9 @@ export function PaywallLayout({
         <Column
           gap="sm"
           align="center"
-          style={[
-            styles.hero,
-            Boolean(footer) && styles.tallHero,
-            { paddingTop: insets.top + spacing.xxxl + spacing.md },
-          ]}
+          style={[styles.hero, { paddingTop: insets.top + spacing.xxxl + spacing.md }]}
         >
-          <StarPattern height={220} />
+          <StarPattern height="100%" />
           <BrandMark size={footer ? 96 : 68} />
           <AppText role="heading" variant="title" size={26} align="center">
             {title}
@@ -74,6 +70,8 @@ const useStyles = createStyles((colors) => ({
   screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
   grow: { flexGrow: 1 },
   hero: {
+    flexGrow: 1,
+    justifyContent: 'center',
     paddingHorizontal: spacing.xxxl,
     paddingBottom: spacing.xxl,
     borderBottomStartRadius: radius.hero,
@@ -81,7 +79,6 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.hero,
     overflow: 'hidden',
   },
-  tallHero: { flexGrow: 1, justifyContent: 'center' },
   content: { padding: SCREEN_MARGIN },
   close: { position: 'absolute', end: SCREEN_MARGIN },
 }));

@@ -69,7 +69,7 @@ const useStyles = createStyles((colors) => ({
     gap: spacing.md,
     minHeight: PLAN_CARD_HEIGHT,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.sm + 2,
     borderRadius: radius.card,
     borderWidth: 2,
     borderColor: colors.border,

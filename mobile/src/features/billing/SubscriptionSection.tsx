@@ -48,6 +48,7 @@ export function SubscriptionSection(): ReactElement {
         <UsageMeter />
         {status ? (
           <ListRow
+            icon="sparkle"
             label={t('billing.productName')}
             description={status}
             value={t(

@@ -2,22 +2,42 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/api/errors';
-import { AppText, Column, ProgressBar, Row, SkeletonLines, Tag } from '@/components';
+import {
+  AppText,
+  Column,
+  Icon,
+  IconButton,
+  ProgressBar,
+  Row,
+  SkeletonLines,
+  Tag,
+} from '@/components';
 import { spacing } from '@/theme';
 
 import { countRemainingCalls, useDescribeRenewal, useUsage } from './usage';
 
 function UsageDetails(): ReactElement {
   const { t } = useTranslation();
-  const { data: usage, error } = useUsage();
+  const { data: usage, error, refetch } = useUsage();
   const describeRenewal = useDescribeRenewal();
 
   if (!usage && !error) return <SkeletonLines />;
   if (!usage) {
     return (
-      <AppText variant="small" color="secondaryText">
-        {describeError(error, t)}
-      </AppText>
+      <Row gap="md">
+        <Icon name="cloud-off" size={18} color="secondaryText" />
+        <Column fill>
+          <AppText variant="small" color="secondaryText">
+            {describeError(error, t)}
+          </AppText>
+        </Column>
+        <IconButton
+          icon="refresh-cw"
+          label={t('common.retry')}
+          onPress={() => void refetch()}
+          testID="retry-usage"
+        />
+      </Row>
     );
   }
   const remaining = countRemainingCalls(usage);

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
-import { AppText, Button, Column, Screen, SectionLabel } from '@/components';
+import { AppText, Button, Column, Screen, SectionLabel, StarPattern } from '@/components';
 import { MAX_TOPIC_COUNT, ONBOARDING_STEP_COUNT, useProfile } from '@/features/profile';
 import { getQuestionTexts, QuestionForm, useAnswerForm } from '@/features/questions';
 import { useReportSaveFailure } from '@/hooks/useReportSaveFailure';
 import { useFormatter } from '@/i18n';
-import { durations, spacing } from '@/theme';
+import { durations, SCREEN_MARGIN, spacing } from '@/theme';
 
 import { StepHeader } from './StepHeader';
 import type { Step } from './steps';
@@ -69,6 +70,19 @@ export function QuestionStep({
         </Column>
         <QuestionForm form={form} />
       </Animated.View>
+      <View style={styles.ornament}>
+        <StarPattern height="100%" />
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Fills the space that a short question leaves, out to the screen's edges and the footer.
+  ornament: {
+    flexGrow: 1,
+    marginHorizontal: -SCREEN_MARGIN,
+    marginBottom: -spacing.xxxl,
+    transform: [{ scaleY: -1 }],
+  },
+});

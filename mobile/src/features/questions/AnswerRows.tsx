@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components';
 import { useFormatter } from '@/i18n';
 
+import { QUESTION_ICONS } from './questionIcons';
 import type { QuestionId } from './questionIds';
 import { QuestionSheet } from './QuestionSheet';
 import { describeAnswer, getQuestionTexts } from './questionTexts';
@@ -30,6 +31,7 @@ export function AnswerRows({ questionIds, children }: AnswerRowsProps): ReactEle
           return (
             <ListRow
               key={questionId}
+              icon={QUESTION_ICONS[questionId]}
               label={getQuestionTexts(questionId, t).label}
               value={text ?? t('questions.unanswered')}
               valueLanguage={language}

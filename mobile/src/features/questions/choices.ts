@@ -21,8 +21,8 @@ export const CHOICES = {
     occasional: 'coffee',
     regular: 'calendar',
   },
-  knowledgeLevel: { beginner: 'circle', intermediate: 'disc', advanced: 'target' },
-  arabicReading: { fluent: 'check-circle', learning: 'edit-3', none: 'globe' },
+  knowledgeLevel: { beginner: 'book', intermediate: 'book-open', advanced: 'award' },
+  arabicReading: { fluent: 'book-open', learning: 'edit-3', none: 'globe' },
   lifeSituation: {
     studying: 'book',
     working: 'briefcase',

@@ -27,6 +27,7 @@ export function PersonalizationScreen(): ReactElement {
           questionIds={['journalStyle', 'verseLength', 'obstacle', 'readingMode', 'bestTime']}
         >
           <ListRow
+            icon="flag"
             label={t('questions.challengeLength.label')}
             onPress={() => router.dismissTo('/library?segment=challenges')}
           />

@@ -21,6 +21,7 @@ export function SettingsScreen(): ReactElement {
       <Section label={t('settings.dailyVerse')}>
         <AnswerRows questionIds={['topics', 'dailyMinutes', 'knowledgeLevel']}>
           <ListRow
+            icon="sliders"
             label={t('settings.personalization')}
             description={t('settings.personalizationDetail')}
             onPress={() => router.push('/settings/personalization')}
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactElement {
         <ListGroup>
           <ExportRow />
           <ListRow
+            icon="info"
             label={t('about.title')}
             onPress={() => router.push('/settings/about')}
             testID="open-about"

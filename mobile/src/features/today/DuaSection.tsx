@@ -29,7 +29,7 @@ export function DuaSection({ entry }: { entry: Entry }): ReactElement {
           accessibilityHint={t('verse.open')}
           onPress={() => openVerse(quranicDua.verseKey)}
         >
-          <Card tone="band" style={{ gap: spacing.xs }}>
+          <Card tone="band" style={{ gap: spacing.sm }}>
             <AppText variant="captionStrong" align="center">
               {t('today.quranicDua', { reference: formatReference(quranicDua.verseKey, code) })}
             </AppText>

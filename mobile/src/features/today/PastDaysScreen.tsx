@@ -14,6 +14,7 @@ import {
   Tag,
   Touchable,
 } from '@/components';
+import { VerseText } from '@/features/verse';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useToday } from '@/hooks/useToday';
 import { useFormatter, useLanguage } from '@/i18n';
@@ -44,9 +45,12 @@ function PastDayCard({ entryId }: { entryId: string }): ReactElement {
           {entry && <Tag label={getTopicTexts(entry.topic, code).name} />}
         </Row>
         {entry ? (
-          <AppText variant="heading">{formatReference(entry.verseKey, code)}</AppText>
+          <>
+            <AppText variant="heading">{formatReference(entry.verseKey, code)}</AppText>
+            <VerseText verseKey={entry.verseKey} isCompact />
+          </>
         ) : (
-          <SkeletonLines lineCount={1} />
+          <SkeletonLines />
         )}
       </Card>
     </Touchable>
@@ -59,6 +63,8 @@ export function PastDaysScreen(): ReactElement {
   const today = useToday();
   const goBack = useGoBack();
   const entryIds = useRecordIds(dailyEntryCollection).data;
+  const pastEntryIds = selectPastEntryIds(entryIds ?? [], today, code);
+  const isEmpty = entryIds !== undefined && pastEntryIds.length === 0;
 
   const emptyState = (
     <EmptyState
@@ -72,17 +78,21 @@ export function PastDaysScreen(): ReactElement {
 
   return (
     <Screen
-      isScrollable={false}
+      isScrollable={isEmpty}
       header={<ScreenHeader title={t('today.pastDays.title')} />}
       testID="past-days-screen"
     >
-      <FlashList
-        data={selectPastEntryIds(entryIds ?? [], today, code)}
-        keyExtractor={(entryId) => entryId}
-        renderItem={({ item }) => <PastDayCard entryId={item} />}
-        ListEmptyComponent={entryIds ? emptyState : <SkeletonLines />}
-        contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md }}
-      />
+      {isEmpty ? (
+        emptyState
+      ) : (
+        <FlashList
+          data={pastEntryIds}
+          keyExtractor={(entryId) => entryId}
+          renderItem={({ item }) => <PastDayCard entryId={item} />}
+          ListEmptyComponent={<SkeletonLines />}
+          contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.md }}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { AppText, Column, Icon, IconButton, Row, Touchable } from '@/components';
 import { computeStreak, useActiveDates } from '@/features/activity';
@@ -10,12 +11,14 @@ import { shiftDate, type LocalDate } from '@/lib/localDate';
 import { createStyles, MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
 const SHORT_NAME_LENGTH = 7;
+const MIN_LARGE_GREETING_WIDTH = 360;
 
 export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
   const { t } = useTranslation();
   const { formatDate, formatHijriDate, formatNumber, joinPhrases } = useFormatter();
   const router = useRouter();
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const { name, hijriOffsetDays } = useProfile();
   const streak = computeStreak(useActiveDates() ?? []).current;
   const dates = [
@@ -24,8 +27,13 @@ export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
   ];
 
   return (
-    <Column gap="none" style={styles.header}>
-      <AppText variant="caption" color="secondaryText" testID="today-date">
+    <Column gap="xs" style={styles.header}>
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={1.3}
+        testID="today-date"
+      >
         {joinPhrases(dates)}
       </AppText>
       <Row>
@@ -34,7 +42,7 @@ export function TodayHeader({ today }: { today: LocalDate }): ReactElement {
             role="heading"
             variant="title"
             maxFontSizeMultiplier={1.2}
-            size={name.length > SHORT_NAME_LENGTH ? 20 : 26}
+            size={name.length > SHORT_NAME_LENGTH || width < MIN_LARGE_GREETING_WIDTH ? 20 : 26}
           >
             {name ? t('today.greetingNamed', { name }) : t('today.greeting')}
           </AppText>

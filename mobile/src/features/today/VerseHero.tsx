@@ -3,10 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText, Column, HeroCard, Row, Skeleton, Tag, Touchable } from '@/components';
-import { PlayButton } from '@/features/audio';
-import { BookmarkButton } from '@/features/bookmarks';
-import { ExplainButton } from '@/features/commentary';
-import { ShareButton } from '@/features/share';
 import { useOpenVerse, VerseText } from '@/features/verse';
 import { useLanguage } from '@/i18n';
 import { formatReference, getTopicTexts } from '@/quran';
@@ -14,6 +10,7 @@ import { MIN_TARGET_SIZE, radius, spacing } from '@/theme';
 
 import type { Entry } from './entries';
 import { ReasonSheet } from './ReasonSheet';
+import { VerseHeroActions } from './VerseHeroActions';
 
 export function VerseHero({ entry }: { entry: Entry }): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +21,7 @@ export function VerseHero({ entry }: { entry: Entry }): ReactElement {
 
   return (
     <HeroCard style={styles.hero} testID="daily-verse">
-      <Row wrap justify="space-between" style={styles.heading}>
+      <Row wrap gap="none" justify="space-between" style={styles.heading}>
         <Touchable
           role="button"
           accessibilityHint={t('today.reason.title')}
@@ -50,16 +47,7 @@ export function VerseHero({ entry }: { entry: Entry }): ReactElement {
       >
         <VerseText verseKey={verseKey} align="center" />
       </Touchable>
-      <Row wrap justify="space-between" style={styles.actions}>
-        <Row wrap style={styles.shrink}>
-          <PlayButton verseKey={verseKey} variant="primary" hasLabel />
-          <ExplainButton verseKey={verseKey} variant="onHero" />
-        </Row>
-        <Row>
-          <BookmarkButton verseKey={verseKey} variant="onHero" />
-          <ShareButton verseKey={verseKey} variant="onHero" />
-        </Row>
-      </Row>
+      <VerseHeroActions verseKey={verseKey} />
       <ReasonSheet entry={entry} isVisible={isReasonOpen} onClose={() => setIsReasonOpen(false)} />
     </HeroCard>
   );
@@ -90,9 +78,7 @@ export function VerseHeroSkeleton(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { gap: spacing.xs, paddingTop: spacing.md, paddingHorizontal: spacing.lg },
-  heading: { rowGap: 0, paddingEnd: spacing.xs },
+  heading: { columnGap: spacing.sm, paddingEnd: spacing.xs },
   topic: { minHeight: MIN_TARGET_SIZE, flexShrink: 1, flexDirection: 'row', alignItems: 'center' },
-  actions: { marginTop: spacing.md },
-  shrink: { flexShrink: 1 },
   skeletonVerse: { paddingVertical: spacing.xl },
 });

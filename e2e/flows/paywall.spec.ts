@@ -69,6 +69,8 @@ test('a payment that the server missed is recorded at the next launch', async ({
   await expect(app.find('purchase-result')).toContainText(app.t('billing.outcomes.unconfirmed'));
   await page.goto('about:blank');
   await page.unroute('**/purchase/verify');
+  // The launch's first entitlement request is still in flight when the payment is recorded.
+  await page.route('**/entitlement', () => {}, { times: 1 });
 
   await app.relaunch('/settings');
 

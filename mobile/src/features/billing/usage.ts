@@ -33,9 +33,11 @@ export function useRefreshSubscription(): () => Promise<unknown> {
   return useCallback(
     () =>
       Promise.all(
-        [getGetUsageQueryKey(), getGetEntitlementQueryKey()].map((queryKey) =>
-          queryClient.invalidateQueries({ queryKey }),
-        ),
+        [getGetUsageQueryKey(), getGetEntitlementQueryKey()].map(async (queryKey) => {
+          // Invalidation alone would share a first request that was sent before the purchase.
+          await queryClient.cancelQueries({ queryKey });
+          await queryClient.invalidateQueries({ queryKey });
+        }),
       ),
     [queryClient],
   );

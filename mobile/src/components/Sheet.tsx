@@ -36,7 +36,7 @@ export function Sheet({
     <Overlay isVisible={isVisible} label={title} position="flex-end" onClose={onClose}>
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]} testID={testID}>
         <Row justify="space-between" style={styles.header}>
-          <AppText role="heading" variant="heading">
+          <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.4}>
             {title}
           </AppText>
           <IconButton icon="x" label={t('common.close')} onPress={onClose} testID="close-sheet" />

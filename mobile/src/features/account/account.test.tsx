@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setSwitches } from '../../../../dev/switches';
 import { renderApp } from '../../../../dev/testing/renderApp';
@@ -41,6 +41,14 @@ test('Settings shows the time of the last sync', async () => {
   await signInFromSettings();
 
   expect(await screen.findByText(/Last synced .*15 January/)).toBeOnTheScreen();
+});
+
+test('offline, the sync row is not a button', async () => {
+  await signInFromSettings();
+
+  await act(() => setSwitches({ isOffline: true }));
+
+  expect(await screen.findByTestId('sync-offline')).not.toHaveProp('role', 'button');
 });
 
 test('a 401 returns to sign-in and explains why', async () => {

@@ -34,6 +34,9 @@ export function PlanPicker({
       <Column accessible role="progressbar" aria-label={t('common.loading')} testID="plans-loading">
         <Skeleton height={PLAN_CARD_HEIGHT} borderRadius={radius.card} />
         <Skeleton height={PLAN_CARD_HEIGHT} borderRadius={radius.card} />
+        <Skeleton height={54} borderRadius={radius.round} />
+        <Skeleton />
+        <Skeleton />
       </Column>
     );
   }

@@ -15,7 +15,7 @@ import {
   Section,
 } from '@/components';
 import { describeEdition } from '@/features/verse';
-import { LANGUAGE_CODES, LANGUAGES } from '@/i18n';
+import { LANGUAGE_CODES, LANGUAGES, useLanguage } from '@/i18n';
 
 const TANZIL_HOST = 'tanzil.net';
 
@@ -29,6 +29,7 @@ function Paragraphs({ texts }: { texts: string[] }): ReactElement[] {
 
 export function AboutScreen(): ReactElement {
   const { t } = useTranslation();
+  const { direction } = useLanguage();
   const version = Constants.expoConfig?.version;
 
   return (
@@ -71,7 +72,12 @@ export function AboutScreen(): ReactElement {
               <AppText variant="smallStrong" language={code}>
                 {LANGUAGES[code].nativeName}
               </AppText>
-              <AppText variant="small" color="secondaryText" language={code}>
+              <AppText
+                variant="small"
+                color="secondaryText"
+                language={code}
+                align={LANGUAGES[code].direction === direction ? 'start' : 'end'}
+              >
                 {describeEdition(code)}
               </AppText>
             </Column>

@@ -18,7 +18,7 @@ export function MainLayout(): ReactElement {
         <AudioProvider>
           <Stack screenOptions={useStackOptions()}>
             <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="paywall" options={{ animation: 'fade_from_bottom' }} />
+            <Stack.Screen name="paywall" options={useStackOptions('fade_from_bottom')} />
           </Stack>
           <ChallengeTracker />
           <ReminderScheduler />

@@ -3,11 +3,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/theme';
 
-export function useStackOptions(): NativeStackNavigationOptions {
+export function useStackOptions(
+  animation: NativeStackNavigationOptions['animation'] = 'default',
+): NativeStackNavigationOptions {
   const { colors } = useTheme();
   return {
     headerShown: false,
-    animation: useReducedMotion() ? 'none' : 'default',
+    animation: useReducedMotion() ? 'none' : animation,
     contentStyle: { backgroundColor: colors.background },
   };
 }

@@ -13,6 +13,8 @@ export interface Switches {
   isOffline: boolean;
   isStorageFull: boolean;
   deniesPermissions: boolean;
+  /** The next Apple sign-in turns it off. */
+  isAppleCredentialRevoked: boolean;
   /** Answers from canned data in place of the server. */
   usesApiStandIn: boolean;
   apiFault: (typeof SWITCH_OPTIONS.apiFault)[number];
@@ -30,6 +32,7 @@ export const DEFAULT_SWITCHES: Switches = {
   isOffline: false,
   isStorageFull: false,
   deniesPermissions: false,
+  isAppleCredentialRevoked: false,
   usesApiStandIn: false,
   apiFault: 'none',
   appleOutcome: 'success',

@@ -17,6 +17,7 @@ const TOGGLE_LABELS = {
   isOffline: 'Offline',
   isStorageFull: 'Storage full',
   deniesPermissions: 'Deny permissions',
+  isAppleCredentialRevoked: 'Apple sign-in revoked',
   usesApiStandIn: 'API stand-in',
 } as const;
 

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getSwitches } from '../switches';
+import { getSwitches, setSwitches, subscribeToSwitches } from '../switches';
 
 function StandInButton({ onPress, testID }: AppleButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -33,15 +33,19 @@ export const appleSignInStandIn: AppleSignIn = {
   Button: StandInButton,
   isAvailable: async () => getSwitches().appleOutcome !== 'unavailable',
   async requestCredential() {
-    const { appleOutcome, appleUser } = getSwitches();
+    const { appleOutcome, appleUser, isAppleCredentialRevoked } = getSwitches();
     if (appleOutcome === 'cancelled') return null;
     if (appleOutcome === 'failure') throw new Error('The appleOutcome switch is "failure".');
+    if (isAppleCredentialRevoked) await setSwitches({ isAppleCredentialRevoked: false });
     return {
+      appleUserId: appleUser ?? 'any',
       identityToken: appleUser ? `dev:${appleUser}` : 'any',
       authorizationCode: 'any',
       nonce: Math.random().toString(36),
     };
   },
+  isCredentialRevoked: async () => getSwitches().isAppleCredentialRevoked,
+  subscribeToRevocations: subscribeToSwitches,
 };
 
 const styles = StyleSheet.create({

@@ -35,7 +35,7 @@ function createManager() {
   });
   const signIn = (identityToken: string) =>
     manager.signInWithApple(
-      { identityToken, authorizationCode: 'code', nonce: 'nonce' },
+      { appleUserId: 'user', identityToken, authorizationCode: 'code', nonce: 'nonce' },
       defineConflictRule(notes, mergeFields),
     );
   return { services, manager, fetch, signIn };
@@ -132,6 +132,17 @@ test('one account’s records and sync never reach the next account', async () =
   const store = await signIn('bilal');
 
   expect(await store.listIds(notes)).toEqual([]);
+  expect(await manager.getOwnerToken('amina')).toBeNull();
+});
+
+test('an interrupted sign-in does not give the previous account the new token', async () => {
+  const { services, manager, signIn } = createManager();
+  await signIn('amina');
+  jest.spyOn(manager.deviceStore, 'putRecord').mockRejectedValueOnce(new Error('disk is full'));
+
+  await expect(signIn('bilal')).rejects.toThrow('full');
+
+  expect(await services.secretStore.getSecret(TOKEN_KEY)).toBe(buildToken('bilal'));
   expect(await manager.getOwnerToken('amina')).toBeNull();
 });
 

@@ -1,5 +1,5 @@
 import type { ApiError } from '@/api/errors';
-import { createAppleSession } from '@/api/generated';
+import { createAppleSession, getUsage } from '@/api/generated';
 import { SerialQueue } from '@/lib/SerialQueue';
 import type { Services } from '@/services';
 import type { AppleCredential } from '@/services/appleSignIn';
@@ -82,7 +82,10 @@ export class SessionManager {
   }
 
   /** Moves the guest's records into the account, and returns the account's store. */
-  signInWithApple(credential: AppleCredential, rules: ConflictRules): Promise<RecordStore> {
+  signInWithApple(
+    { appleUserId, ...credential }: AppleCredential,
+    rules: ConflictRules,
+  ): Promise<RecordStore> {
     return this.queue.run(async () => {
       const guestToken = (await this.loadSession()).isSignedIn && (await this.tokens.loadToken());
       const headers = guestToken ? buildBearerHeader(guestToken) : {};
@@ -94,7 +97,12 @@ export class SessionManager {
       await guest.enqueueWrite(async () => {
         const copiedKeys = await copyRecords(guest, store.partition, rules);
         await this.tokens.saveToken(authSession);
-        await this.saveSession({ authProvider: 'apple', owner: store.owner, isSignedIn: true });
+        await this.saveSession({
+          authProvider: 'apple',
+          owner: store.owner,
+          isSignedIn: true,
+          appleUserId,
+        });
         this.onUserChange();
         await guest.storage.removeRows(copiedKeys);
       });
@@ -128,7 +136,19 @@ export class SessionManager {
 
   /** Returns to sign-in and keeps every local record, unless the account was deleted. */
   handleUnauthorized(error: ApiError): Promise<void> {
-    if (error.code === 'account_deleted') return this.eraseLocalData();
+    return error.code === 'account_deleted' ? this.eraseLocalData() : this.endSession();
+  }
+
+  /** Acts as a 401 does. Rejects and keeps the session while the server is unreachable. */
+  async endSessionIfRevoked(appleUserId: string): Promise<void> {
+    if (!(await this.services.appleSignIn.isCredentialRevoked(appleUserId))) return;
+    // Deleting the account on another device also revokes the credential. Only a request with the
+    // token gets `account_deleted`, which erases this phone's records.
+    await getUsage();
+    await this.endSession();
+  }
+
+  private endSession(): Promise<void> {
     return this.queue.run(async () => {
       const session = await this.loadSession();
       if (!session.isSignedIn) return;

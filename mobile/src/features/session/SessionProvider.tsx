@@ -8,6 +8,7 @@ import { RecordStoreProvider, useRecord } from '@/storage';
 
 import { INITIAL_SESSION, SESSION_ID, sessionCollection, type Session } from './session';
 import { SessionManager } from './SessionManager';
+import { useAppleRevocation } from './useAppleRevocation';
 
 const [ManagerProvider, useSessionManager] =
   createRequiredContext<SessionManager>('session manager');
@@ -30,6 +31,7 @@ function OwnerScope({ children }: { children: ReactNode }): ReactElement | null 
   const manager = useSessionManager();
   const { data, isPending } = useRecord(sessionCollection, SESSION_ID);
   const session = data ?? INITIAL_SESSION;
+  useAppleRevocation(manager, session);
   if (isPending) return null;
 
   return (

@@ -6,6 +6,5 @@ export async function clearDeviceData(services: Services): Promise<void> {
     services.audioStore.clearFiles(),
     services.fileSharing.clearTemporaryFiles(),
     services.notifications.cancelAll(),
-    services.notifications.cancelAll(),
   ]);
 }

@@ -11,6 +11,8 @@ const sessionSchema = z.object({
   /** The storage partition in use. It stays the same after a 401, so local data stays intact. */
   owner: z.string(),
   isSignedIn: z.boolean(),
+  /** Identifies the Apple credential when the app asks whether it was revoked. */
+  appleUserId: z.string().optional(),
 });
 
 export type Session = z.infer<typeof sessionSchema>;

@@ -74,9 +74,9 @@ class AppleGateway:
 
     async def _fetch_statuses(self, key: SubscriptionKey) -> StatusResponse:
         is_sandbox = key.environment is StoreEnvironment.SANDBOX
-        client = self._create_api_client(
-            Environment.SANDBOX if is_sandbox else Environment.PRODUCTION
-        )
+        environment = Environment.SANDBOX if is_sandbox else Environment.PRODUCTION
+        # Each client loads the CA bundle, which would block the event loop for tens of ms.
+        client = await asyncio.to_thread(self._create_api_client, environment)
         try:
             async with asyncio.timeout(REQUEST_TIMEOUT_SECONDS):
                 return await client.get_all_subscription_statuses(key.store_id)

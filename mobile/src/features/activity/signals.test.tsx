@@ -3,11 +3,35 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestServices } from '../../../../dev/testing/createTestServices';
 import { renderApp } from '../../../../dev/testing/renderApp';
 
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'uuid' }));
+
+async function pressButton(testId: string): Promise<void> {
+  fireEvent.press(await screen.findByTestId(testId));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+async function saveJournalEntry(): Promise<void> {
+  await pressButton('open-journal');
+  fireEvent.changeText(await screen.findByTestId('entry-body'), 'An entry');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await pressButton('save-entry');
+}
+
+async function shareImage(): Promise<void> {
+  await pressButton('share-2:153');
+  await pressButton('share-image');
+  // Jest computes no layout, and the export waits for one.
+  const [content] = screen.getAllByTestId('image-content', { includeHiddenElements: true });
+  fireEvent(content, 'layout', { nativeEvent: { layout: { height: 300 } } });
+}
+
 test.each([
-  ['bookmark-2:153', 'bookmark'],
-  ['play-2:153', 'listen'],
-  ['explain', 'commentary'],
-])('pressing %s adds a %s signal to the next daily request', async (buttonId, signalType) => {
+  ['bookmark', () => pressButton('bookmark-2:153')],
+  ['listen', () => pressButton('play-2:153')],
+  ['commentary', () => pressButton('explain')],
+  ['journal', saveJournalEntry],
+  ['share', shareImage],
+])('a %s signal reaches the next daily request', async (signalType, performAction) => {
   const { http } = createTestServices();
   const fetch = jest.spyOn(http, 'fetch');
   const listDailyRequests = () =>
@@ -17,8 +41,7 @@ test.each([
   await renderApp({ services: { http } });
   await screen.findByTestId('reflection');
 
-  fireEvent.press(screen.getByTestId(buttonId));
-  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await performAction();
   await act(() => jest.advanceTimersByTimeAsync(1000));
   jest.setSystemTime(new Date(2027, 0, 16, 9));
   await act(() => jest.advanceTimersByTimeAsync(61_000));

@@ -26,7 +26,7 @@ export const QUESTION_ICONS: Record<QuestionId, IconName> = {
   readingMode: 'headphones',
   bestTime: 'sunrise',
   reminderTime: 'bell',
-  challengeLength: 'flag',
+  challengeLength: 'trending-up',
   appearance: 'sun',
   hijriOffsetDays: 'moon',
 };

@@ -27,7 +27,7 @@ export function PersonalizationScreen(): ReactElement {
           questionIds={['journalStyle', 'verseLength', 'obstacle', 'readingMode', 'bestTime']}
         >
           <ListRow
-            icon="flag"
+            icon="trending-up"
             label={t('questions.challengeLength.label')}
             onPress={() => router.dismissTo('/library?segment=challenges')}
           />

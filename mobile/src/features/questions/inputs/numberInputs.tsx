@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { OptionList, type Option } from '@/components';
+import { CHALLENGE_ICONS } from '@/features/challenges';
 import { useProfile, type Profile } from '@/features/profile';
 import { useToday } from '@/hooks/useToday';
 import { useFormatter } from '@/i18n';
@@ -34,7 +35,7 @@ export function ChallengeInput({ value, setValue }: AnswerForm<'challengeLength'
   const options: Option<Profile['challengeLength']>[] = [
     ...([7, 21, 30, 90] as const).map((length) => ({
       value: length,
-      icon: 'flag' as const,
+      icon: CHALLENGE_ICONS[length],
       label: t('common.dayCount', { count: length }),
       description: t(`questions.challengeLength.days${length}`),
     })),

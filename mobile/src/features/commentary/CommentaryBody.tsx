@@ -81,5 +81,5 @@ export function CommentaryBody({ verseKey, commentary }: CommentaryBodyProps): R
 
 const styles = StyleSheet.create({
   sources: { padding: spacing.lg + 2 },
-  disclaimer: { padding: spacing.xs, paddingStart: spacing.lg + 2 },
+  disclaimer: { padding: spacing.sm, paddingStart: spacing.lg + 2 },
 });

@@ -5,6 +5,7 @@ import { Button, HeroCard } from '@/components';
 import { ArabicText, isLongVerse, useReadingPreferences, VerseText } from '@/features/verse';
 import { useLanguage } from '@/i18n';
 import { getArabicText, type VerseKey } from '@/quran';
+import { spacing } from '@/theme';
 
 /** A long verse starts collapsed, since it would push the commentary off the screen. */
 export function CommentaryVerse({ verseKey }: { verseKey: VerseKey }): ReactElement {
@@ -28,10 +29,11 @@ export function CommentaryVerse({ verseKey }: { verseKey: VerseKey }): ReactElem
       {isLong && (
         <Button
           isCompact
-          variant="onHero"
+          variant="plain"
           icon={isExpanded ? 'chevron-up' : 'chevron-down'}
           label={t(isExpanded ? 'commentary.hideVerse' : 'commentary.showVerse')}
           onPress={() => setIsExpanded(!isExpanded)}
+          style={{ marginVertical: -spacing.md }}
           testID="toggle-verse"
         />
       )}

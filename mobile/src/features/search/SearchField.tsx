@@ -35,6 +35,7 @@ export function SearchField({ input, onFinish }: SearchFieldProps): ReactElement
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
+        maxFontSizeMultiplier={1.3}
         accessory={
           input.text !== '' && (
             <View style={styles.clear}>

@@ -6,6 +6,9 @@ import { getQuranFontStyle } from '@/theme';
 import { attachPauseSigns } from './attachPauseSigns';
 import { useReadingPreferences } from './readingPreferences';
 
+// In points. At a larger size, the longest words do not fit a card on a narrow phone.
+const MAX_FONT_SIZE = 54;
+
 interface ArabicTextProps extends AppTextProps {
   /** Multiplies the user's chosen size. */
   scale?: number;
@@ -17,7 +20,7 @@ export function ArabicText({ scale = 1, style, children, ...rest }: ArabicTextPr
   return (
     <AppText
       language="ar"
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={Math.min(2, MAX_FONT_SIZE / arabicFontSize)}
       testID="arabic-text"
       style={[getQuranFontStyle(quranFont, arabicFontSize * scale), style]}
       {...rest}

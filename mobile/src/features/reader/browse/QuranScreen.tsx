@@ -40,6 +40,7 @@ export function QuranScreen(): ReactElement {
         value={filterText}
         onChangeText={setFilterText}
         autoCorrect={false}
+        maxFontSizeMultiplier={1.3}
         returnKeyType="search"
         accessory={
           filterText !== '' && (

@@ -1,9 +1,11 @@
 import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Button, IconButton, Row } from '@/components';
+import { AppText, Icon, IconButton, Row, Touchable } from '@/components';
 import { findVerseKey, getVerseIndex, splitVerseKey, type VerseKey } from '@/quran';
+import { MIN_TARGET_SIZE, spacing } from '@/theme';
 
 import { useOpenReader } from '../useOpenReader';
 
@@ -24,15 +26,18 @@ export function VerseNavigation({ verseKey }: { verseKey: VerseKey }): ReactElem
         onPress={() => router.setParams({ verseKey: previousKey })}
         testID="previous-verse"
       />
-      <Button
-        isCompact
-        variant="plain"
-        icon="book-open"
-        label={t('verseDetail.readInSurah')}
+      {/* Unlike a Button, this limits its font scale: the bar is fixed and takes the verse's space. */}
+      <Touchable
+        role="button"
         onPress={() => openReader(splitVerseKey(verseKey))}
-        style={{ flex: 1 }}
+        style={styles.readButton}
         testID="read-in-surah"
-      />
+      >
+        <Icon name="book-open" size={18} />
+        <AppText variant="smallStrong" align="center" maxFontSizeMultiplier={1.3}>
+          {t('verseDetail.readInSurah')}
+        </AppText>
+      </Touchable>
       <IconButton
         icon="chevron-right"
         label={t('verseDetail.next')}
@@ -43,3 +48,14 @@ export function VerseNavigation({ verseKey }: { verseKey: VerseKey }): ReactElem
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  readButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: MIN_TARGET_SIZE,
+  },
+});

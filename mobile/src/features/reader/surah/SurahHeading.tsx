@@ -26,7 +26,7 @@ export function SurahHeading({ surahNumber }: { surahNumber: number }): ReactEle
     <Column gap="lg" style={styles.heading}>
       <HeroCard style={styles.card}>
         <Column gap="none">
-          <AppText language="ar" align="center" allowFontScaling={false} style={styles.name}>
+          <AppText language="ar" align="center" maxFontSizeMultiplier={1.4} style={styles.name}>
             {getSurah(surahNumber).arabicName}
           </AppText>
           <AppText variant="bodyStrong" align="center">

@@ -19,6 +19,13 @@ export const scenes: Scenes = {
     await app.tap('segment-juzs');
     await app.waitFor('juz-2');
   },
+  'long-name': async (app) => {
+    await app.launch({
+      url: '/quran',
+      records: { readingPosition: { current: { verseKey: '60:1' } } },
+    });
+    await app.find('surah-60').scrollIntoViewIfNeeded();
+  },
   'no-match': async (app) => {
     await app.launch({ url: '/quran' });
     await app.find('surah-filter').fill('zzz');

@@ -25,7 +25,7 @@ export function ContinueReadingCard(): ReactElement {
         <Row gap="md">
           <Column gap="xs" fill>
             <SectionLabel label={t(position ? 'reader.continueReading' : 'reader.startReading')} />
-            <AppText variant="heading" size={22}>
+            <AppText variant="heading" size={22} maxFontSizeMultiplier={1.4}>
               {getSurahNames(surah, code).name}
             </AppText>
             <AppText variant="small" color="secondaryText">

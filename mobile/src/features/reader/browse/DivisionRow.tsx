@@ -18,6 +18,8 @@ import { useOpenReader } from '../useOpenReader';
 import { NumberBadge } from './NumberBadge';
 
 const ARABIC_NAME_SIZE = 22;
+// At a larger scale, a name such as Al-Mumtahanah breaks in mid-word.
+const MAX_FONT_SCALE = 1.5;
 
 interface DivisionRowProps {
   number: number;
@@ -34,8 +36,10 @@ function DivisionRow(props: DivisionRowProps): ReactElement {
     <Touchable role="button" onPress={props.onPress} style={styles.row} testID={props.testID}>
       <NumberBadge number={props.number} />
       <Column gap="none" fill>
-        <AppText variant="bodyStrong">{props.title}</AppText>
-        <AppText variant="caption" color="secondaryText">
+        <AppText variant="bodyStrong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {props.title}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {props.description}
         </AppText>
       </Column>

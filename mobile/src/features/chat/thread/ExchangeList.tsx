@@ -1,6 +1,7 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { Button } from '@/components';
 import { SCREEN_MARGIN, spacing } from '@/theme';
@@ -16,6 +17,7 @@ const PAGE_SIZE = 6;
  */
 export function ExchangeList({ exchanges }: { exchanges: Exchange[] }): ReactElement {
   const { t } = useTranslation();
+  const isMotionReduced = useReducedMotion();
   const scrollView = useRef<ScrollView>(null);
   const revealedQuestionId = useRef<string>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -24,7 +26,7 @@ export function ExchangeList({ exchanges }: { exchanges: Exchange[] }): ReactEle
 
   function revealLatest({ nativeEvent }: LayoutChangeEvent): void {
     if (revealedQuestionId.current === latestId) return;
-    const animated = revealedQuestionId.current !== null;
+    const animated = !isMotionReduced && revealedQuestionId.current !== null;
     revealedQuestionId.current = latestId;
     scrollView.current?.scrollTo({ y: nativeEvent.layout.y, animated });
   }

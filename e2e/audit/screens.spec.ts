@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
-import { LANGUAGE_CODES } from '@/i18n/languages';
+import { LANGUAGE_CODES, type Language } from '@/i18n/languages';
 
 import { findLayoutDefects } from './findLayoutDefects';
 import { findSmallTargets } from './findSmallTargets';
@@ -15,6 +15,8 @@ const NAMESPACES = Object.keys(loadLocale('en'));
 
 // Below the width at which option grids get two columns, as they do not at a large font scale.
 const LARGE_FONT_WIDTH = 359;
+// One language for each script.
+const LARGE_FONT_LANGUAGES: Language[] = ['en', 'ar', 'ur', 'bn'];
 
 async function checkAccessibility(page: Page) {
   await expect(async () => {
@@ -42,6 +44,13 @@ async function checkLayout(page: Page, message: string) {
     .toEqual([]);
 }
 
+async function checkLargeFontLayout(page: Page, language: Language) {
+  await resizeViewport(page, LARGE_FONT_WIDTH);
+  const restoreFontScale = await page.evaluateHandle(applyFontScale, 2);
+  await checkLayout(page, `${language} at 200%`);
+  await restoreFontScale.evaluate((restore) => restore());
+}
+
 for (const [name, openScene] of loadScenes()) {
   test(`${name} is accessible, and fits in nine languages and at 200% font scale`, async ({
     app,
@@ -51,16 +60,13 @@ for (const [name, openScene] of loadScenes()) {
     await openScene(app);
 
     await checkAccessibility(page);
-    // English comes last, for the font scale check.
-    for (const uiLanguage of LANGUAGE_CODES.toReversed()) {
+    for (const uiLanguage of LANGUAGE_CODES) {
       await app.updateProfile({ uiLanguage });
       for (const width of WIDTHS) {
         await resizeViewport(page, width);
         await checkLayout(page, `${uiLanguage} at ${width}`);
       }
+      if (LARGE_FONT_LANGUAGES.includes(uiLanguage)) await checkLargeFontLayout(page, uiLanguage);
     }
-    await resizeViewport(page, LARGE_FONT_WIDTH);
-    await page.evaluate(applyFontScale, 2);
-    await checkLayout(page, 'en at 200%');
   });
 }

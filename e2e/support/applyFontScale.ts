@@ -1,8 +1,9 @@
 /**
  * Runs in the page. Enlarges the rendered text as a phone's font setting does, which
  * react-native-web does not implement. The limits are read from each text's React props.
+ * Returns a function that restores the sizes, which React does not reset on a later render.
  */
-export function applyFontScale(fontScale: number): void {
+export function applyFontScale(fontScale: number): () => void {
   interface Fiber {
     return: Fiber | null;
     memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
@@ -18,11 +19,16 @@ export function applyFontScale(fontScale: number): void {
     return fontScale;
   }
 
-  for (const element of document.querySelectorAll<HTMLElement>('[style*="font-size"]')) {
-    const multiplier = findMultiplier(element);
-    for (const property of ['fontSize', 'lineHeight'] as const) {
-      if (element.style[property])
-        element.style[property] = `${parseFloat(element.style[property]) * multiplier}px`;
-    }
-  }
+  const originalSizes = [...document.querySelectorAll<HTMLElement>('[style*="font-size"]')].flatMap(
+    (element) =>
+      (['fontSize', 'lineHeight'] as const)
+        .filter((property) => element.style[property])
+        .map((property) => ({ element, property, value: element.style[property] })),
+  );
+  for (const { element, property, value } of originalSizes)
+    element.style[property] = `${parseFloat(value) * findMultiplier(element)}px`;
+
+  return () => {
+    for (const { element, property, value } of originalSizes) element.style[property] = value;
+  };
 }

@@ -8,6 +8,7 @@ import { playSuccessHaptic } from '@/theme';
 import { Benefits } from './Benefits';
 import { useInterruptedCalls } from './BillingProvider';
 import { Offer } from './Offer';
+import { PaymentProblemNotice } from './PaymentProblemNotice';
 import { PaywallLayout } from './PaywallLayout';
 import { SubscriptionSection } from './SubscriptionSection';
 import { countRemainingCalls, useDescribeRenewal, useUsage } from './usage';
@@ -54,6 +55,7 @@ export function PaywallScreen(): ReactElement {
         message={exhaustedMessage || t('billing.offerMessage')}
         testID="paywall-offer"
       >
+        <PaymentProblemNotice />
         <Benefits />
         <Offer storeAction={storeAction} />
       </PaywallLayout>

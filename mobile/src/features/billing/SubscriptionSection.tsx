@@ -11,20 +11,21 @@ import { useFormatter, type Formatter } from '@/i18n';
 import { toLocalDate } from '@/lib/localDate';
 import { useServices } from '@/services';
 
+import { PaymentProblemNotice } from './PaymentProblemNotice';
 import { restorePurchases } from './purchases';
 import { UsageMeter } from './UsageMeter';
 import { useStoreAction } from './useStoreAction';
 
-/** Returns null when the store holds no subscription that the user could manage. */
+const MANAGEABLE_STATES: Entitlement['state'][] = ['active', 'gracePeriod', 'onHold', 'paused'];
+
 function describeSubscription(
   entitlement: Entitlement,
   t: TFunction,
   { formatDate }: Formatter,
-): string | null {
+): string | undefined {
   const { state, expiresAt, willRenew } = entitlement;
-  if (state === 'gracePeriod' || state === 'onHold') return t('billing.paymentProblem');
   if (state === 'paused') return t('billing.paused');
-  if (state !== 'active' || !expiresAt) return null;
+  if (state !== 'active' || !expiresAt) return undefined;
   const date = formatDate(toLocalDate(new Date(expiresAt)), 'dayMonthYear');
   return t(willRenew ? 'billing.renewsOn' : 'billing.endsOn', { date });
 }
@@ -36,7 +37,7 @@ export function SubscriptionSection(): ReactElement {
   const router = useRouter();
   const storeAction = useStoreAction();
   const entitlement = useGetEntitlement().data;
-  const status = entitlement && describeSubscription(entitlement, t, formatter);
+  const hasSubscription = entitlement && MANAGEABLE_STATES.includes(entitlement.state);
   const planId = entitlement?.productId;
   // A subscription from the other platform's store is managed there.
   const managementUrl =
@@ -44,13 +45,14 @@ export function SubscriptionSection(): ReactElement {
 
   return (
     <Section label={t('billing.sectionTitle')}>
+      <PaymentProblemNotice />
       <ListGroup>
         <UsageMeter />
-        {status ? (
+        {hasSubscription ? (
           <ListRow
             icon="sparkle"
             label={t('billing.productName')}
-            description={status}
+            description={describeSubscription(entitlement, t, formatter)}
             value={t(
               planId?.endsWith('yearly') ? 'billing.plans.year.name' : 'billing.plans.month.name',
             )}
@@ -64,7 +66,7 @@ export function SubscriptionSection(): ReactElement {
             testID="open-paywall"
           />
         )}
-        {status && managementUrl && (
+        {hasSubscription && managementUrl && (
           <ListRow
             icon="external-link"
             label={t('billing.manage')}

@@ -4,8 +4,16 @@ const STORAGE_KEY = 'dev/switches';
 
 export const SWITCH_OPTIONS = {
   apiFault: ['none', 'quota', 'timeout', 'generationFailure', 'unauthorized'],
-  appleOutcome: ['success', 'cancelled', 'failure', 'unavailable'],
-  billingOutcome: ['success', 'cancelled', 'failure', 'pending', 'noPlans', 'unavailable'],
+  appleOutcome: ['success', 'cancelled', 'failure', 'pending', 'unavailable'],
+  billingOutcome: [
+    'success',
+    'cancelled',
+    'failure',
+    'pending',
+    'noPlans',
+    'plansLoading',
+    'unavailable',
+  ],
   clockOffsetDays: [-1, 0, 1, 2, 7],
 } as const;
 
@@ -66,4 +74,13 @@ export async function setSwitches(changes: Partial<Switches>): Promise<void> {
 export function subscribeToSwitches(listener: () => void): () => void {
   listeners.add(listener);
   return () => listeners.delete(listener);
+}
+
+export function waitForSwitchChange(): Promise<void> {
+  return new Promise((resolve) => {
+    const unsubscribe = subscribeToSwitches(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
 }

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getSwitches, setSwitches, subscribeToSwitches } from '../switches';
+import { getSwitches, setSwitches, subscribeToSwitches, waitForSwitchChange } from '../switches';
 
 function StandInButton({ onPress, testID }: AppleButtonProps): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +33,7 @@ export const appleSignInStandIn: AppleSignIn = {
   Button: StandInButton,
   isAvailable: async () => getSwitches().appleOutcome !== 'unavailable',
   async requestCredential() {
+    if (getSwitches().appleOutcome === 'pending') await waitForSwitchChange();
     const { appleOutcome, appleUser, isAppleCredentialRevoked } = getSwitches();
     if (appleOutcome === 'cancelled') return null;
     if (appleOutcome === 'failure') throw new Error('The appleOutcome switch is "failure".');

@@ -1,7 +1,7 @@
 import type { Billing, Plan, Transaction } from '@/services/billing';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { getSwitches, subscribeToSwitches } from '../switches';
+import { getSwitches, subscribeToSwitches, waitForSwitchChange } from '../switches';
 
 // Outside the app's own keys, as a real store's records outlive the app's data.
 const STORAGE_KEY = 'dev/store';
@@ -38,6 +38,7 @@ const fakeBilling: Billing = {
   store: 'apple',
   async getPlans() {
     if (getSwitches().isOffline) throw new Error('The fake store is unreachable.');
+    if (getSwitches().billingOutcome === 'plansLoading') await waitForSwitchChange();
     return getSwitches().billingOutcome === 'noPlans' ? [] : PLANS;
   },
   async purchase(planId, userId) {

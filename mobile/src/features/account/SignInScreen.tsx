@@ -9,7 +9,7 @@ import { spacing } from '@/theme';
 
 import { AppleSignInButton } from './AppleSignInButton';
 import { BenefitList, type Benefit } from './BenefitList';
-import { useContinueAsGuest } from './mutations';
+import { useContinueAsGuest, useIsSigningIn } from './mutations';
 import { useIsAppleAvailable } from './useIsAppleAvailable';
 
 const ACCOUNT_BENEFITS: Benefit[] = ['devices', 'restore', 'private'];
@@ -19,6 +19,7 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const isAppleAvailable = useIsAppleAvailable();
   const continueAsGuest = useContinueAsGuest();
+  const isSigningIn = useIsSigningIn();
   // The session names an account here only after a 401.
   const hasSessionEnded = useSession().authProvider === 'apple';
   const introduction = isAppleAvailable === false ? 'guestOnly' : 'welcome';
@@ -33,6 +34,7 @@ export function SignInScreen(): ReactElement {
           <Button
             variant={isAppleAvailable === false ? 'primary' : 'secondary'}
             label={t('account.continueAsGuest')}
+            isDisabled={isSigningIn}
             onPress={continueAsGuest.mutate}
             testID="continue-as-guest"
           />

@@ -29,6 +29,14 @@ test('a guest can continue offline', async () => {
   expect(await screen.findByTestId('today-screen')).toBeOnTheScreen();
 });
 
+test('the guest button is disabled while a sign-in is pending', async () => {
+  await renderApp({ isSignedIn: false, switches: { appleOutcome: 'pending' } });
+
+  await press('sign-in-with-apple');
+
+  await waitFor(() => expect(screen.getByTestId('continue-as-guest')).toBeDisabled());
+});
+
 test('a failure of Apple’s sheet is shown', async () => {
   await renderApp({ isSignedIn: false, switches: { appleOutcome: 'failure' } });
 

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { hasErrorCode } from '@/api/errors';
 import { deleteAccount } from '@/api/generated';
@@ -12,12 +12,19 @@ import { ensureGuestProfile, reopenUnansweredOnboarding } from './guestProfile';
 
 type AccountMutation = UseMutationResult<void, Error, void>;
 
+const SIGN_IN_MUTATION_KEY = ['signInWithApple'];
+
+export function useIsSigningIn(): boolean {
+  return useIsMutating({ mutationKey: SIGN_IN_MUTATION_KEY }) > 0;
+}
+
 export function useSignInWithApple(): AccountMutation {
   const { appleSignIn, clock } = useServices();
   const sessionManager = useSessionManager();
   const profile = useProfile();
 
   return useMutation({
+    mutationKey: SIGN_IN_MUTATION_KEY,
     async mutationFn() {
       const credential = await appleSignIn.requestCredential();
       if (!credential) return;

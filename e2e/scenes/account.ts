@@ -1,3 +1,5 @@
+import type { SyncRequest, SyncResponse } from '@/api/generated';
+
 import { launchSignedIn, waitUntilSynced } from '../support/accounts';
 import type { AppDriver } from '../support/AppDriver';
 import type { Scenes } from '../support/scenes';
@@ -12,6 +14,19 @@ async function openSignedInSettings(app: AppDriver) {
   await scrollTo(app, 'account-section');
 }
 
+async function rejectSyncChanges(app: AppDriver) {
+  await app.page.route('**/sync', (route) => {
+    const { cursor, changes }: SyncRequest = route.request().postDataJSON();
+    const results: SyncResponse['results'] = changes.map(() => ({
+      status: 'rejected',
+      revision: null,
+      current: null,
+      message: 'Injected rejection.',
+    }));
+    return route.fulfill({ json: { cursor, results, changes: [], hasMore: false } });
+  });
+}
+
 export const scenes: Scenes = {
   'sign-in': async (app) => {
     await app.launch({ isSignedIn: false });
@@ -20,6 +35,11 @@ export const scenes: Scenes = {
   'sign-in-without-apple': async (app) => {
     await app.launch({ isSignedIn: false, switches: { appleOutcome: 'unavailable' } });
     await app.waitFor('sign-in-screen');
+  },
+  'signing-in': async (app) => {
+    await app.launch({ isSignedIn: false, switches: { appleOutcome: 'pending' } });
+    await app.tap('sign-in-with-apple');
+    await app.waitFor('signing-in');
   },
   'sign-in-offline': async (app) => {
     await app.launch({ isSignedIn: false, switches: { isOffline: true } });
@@ -48,6 +68,12 @@ export const scenes: Scenes = {
     await app.page.route('**/sync**', (route) => route.abort());
     await app.tap('sync-synced');
     await app.waitFor('sync-failed');
+  },
+  'sync-incomplete': async (app) => {
+    await openSignedInSettings(app);
+    await rejectSyncChanges(app);
+    await app.updateProfile({ name: 'Amina' });
+    await app.waitFor('sync-incomplete');
   },
   'sign-out': async (app) => {
     await openSignedInSettings(app);

@@ -1,7 +1,12 @@
 import type { Switches } from '../../dev/switches';
 import type { AppDriver } from '../support/AppDriver';
 import type { Scenes } from '../support/scenes';
-import { openPaywallFromToday, setUsage, subscribeFromSettings } from '../support/usage';
+import {
+  mockInactiveSubscription,
+  openPaywallFromToday,
+  setUsage,
+  subscribeFromSettings,
+} from '../support/usage';
 
 async function openOffer(
   app: AppDriver,
@@ -47,6 +52,11 @@ export const scenes: Scenes = {
     await app.find('daily-over-quota').scrollIntoViewIfNeeded();
   },
   offline: (app) => openOffer(app, { isOffline: true }, 'paywall-offline'),
+  loading: (app) => openOffer(app, { billingOutcome: 'plansLoading' }, 'plans-loading'),
+  'payment-problem': async (app) => {
+    await mockInactiveSubscription(app, 'onHold');
+    await openOffer(app, {}, 'payment-problem');
+  },
   'no-plans': (app) => openOffer(app, { billingOutcome: 'noPlans' }, 'no-plans'),
   unavailable: (app) => openOffer(app, { billingOutcome: 'unavailable' }, 'purchases-unavailable'),
   pending: (app) => attemptPurchase(app, 'pending'),

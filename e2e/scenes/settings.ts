@@ -1,5 +1,6 @@
 import type { AppDriver } from '../support/AppDriver';
 import type { Scenes } from '../support/scenes';
+import { mockInactiveSubscription } from '../support/usage';
 
 async function openSettings(app: AppDriver): Promise<void> {
   await app.launch({ url: '/settings' });
@@ -11,12 +12,21 @@ async function openAbout(app: AppDriver): Promise<void> {
   await app.waitFor('about-screen');
 }
 
+async function openSubscription(app: AppDriver, state: 'onHold' | 'paused'): Promise<void> {
+  await mockInactiveSubscription(app, state);
+  await openSettings(app);
+  await app.waitFor('subscription-status');
+  await app.find('usage-meter').evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
+
 export const scenes: Scenes = {
   main: openSettings,
   offline: async (app) => {
     await app.launch({ url: '/settings', switches: { isOffline: true } });
     await app.waitFor('retry-usage');
   },
+  'payment-problem': (app) => openSubscription(app, 'onHold'),
+  'subscription-paused': (app) => openSubscription(app, 'paused'),
   reading: async (app) => {
     await openSettings(app);
     await app.find('answer-arabicReading').scrollIntoViewIfNeeded();

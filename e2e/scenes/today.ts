@@ -44,6 +44,12 @@ export const scenes: Scenes = {
   loading: (app) => openToday(app, 'daily-skeleton', { switches: { apiFault: 'timeout' } }),
   failed: (app) => openToday(app, 'daily-failed', { switches: { apiFault: 'generationFailure' } }),
   offline: (app) => openToday(app, 'daily-offline', { switches: { isOffline: true } }),
+  crisis: async (app) => {
+    await openToday(app, 'reflection', {
+      records: { worries: { current: { worries: 'I want to end my life', sharesWorries: false } } },
+    });
+    await app.waitFor('crisis-notice');
+  },
   reason: async (app) => {
     await openToday(app, 'reflection');
     await app.tap('open-reason');

@@ -1,3 +1,5 @@
+import type { Entitlement } from '@/api/generated';
+
 import type { AppDriver, LaunchOptions } from './AppDriver';
 import { API_URL } from './environment';
 
@@ -30,4 +32,20 @@ export async function subscribeFromSettings(app: AppDriver): Promise<void> {
   await app.tap('open-paywall');
   await app.tap('subscribe');
   await app.waitFor('paywall-success');
+}
+
+/** Intercepts the entitlement, because the development store has only active subscriptions. */
+export async function mockInactiveSubscription(
+  app: AppDriver,
+  state: 'onHold' | 'paused',
+): Promise<void> {
+  const entitlement: Entitlement = {
+    state,
+    isSubscriber: false,
+    productId: 'manhal.plus.yearly',
+    store: 'apple',
+    expiresAt: new Date().toISOString(),
+    willRenew: true,
+  };
+  await app.page.route('**/entitlement', (route) => route.fulfill({ json: entitlement }));
 }

@@ -13,12 +13,16 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'ro
   children?: ReactNode;
 }
 
-/** The base of every control: it requires a role, and shows the pressed and disabled states. */
+/**
+ * The base of every control: it requires a role, and shows the pressed and disabled states. An
+ * `aria-busy` control keeps full opacity while `disabled`, because its label reports progress.
+ */
 export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+  const isDimmed = disabled && !rest['aria-busy'];
   return (
     <Pressable
       disabled={disabled}
-      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, disabled && { opacity: 0.45 }]}
+      style={({ pressed }) => [style, pressed && { opacity: 0.7 }, isDimmed && { opacity: 0.45 }]}
       {...rest}
     />
   );

@@ -15,6 +15,7 @@ export { HeroCard } from './HeroCard';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Column, Row } from './layout';
+export { LinkButton } from './LinkButton';
 export { ListGroup } from './ListGroup';
 export { ListRow, ToggleRow } from './ListRow';
 export { Notice } from './Notice';

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Column, Notice, Row } from '@/components';
-import { LegalLinks } from '@/features/privacy';
+import { Column, Notice } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useServices } from '@/services';
 
 import { PlanPicker } from './PlanPicker';
-import { restorePurchases } from './purchases';
+import { StoreLinks } from './StoreLinks';
 import type { StoreAction } from './useStoreAction';
 
 /** The plans, or the reason why there are none, above the links that the stores require. */
@@ -23,19 +22,7 @@ export function Offer({ storeAction }: { storeAction: StoreAction }): ReactEleme
         <Notice icon="wifi-off" message={t('billing.offline')} testID="paywall-offline" />
       )}
       {billing && isOnline && <PlanPicker billing={billing} storeAction={storeAction} />}
-      <Row wrap gap="none" justify="center">
-        {billing && (
-          <Button
-            isCompact
-            variant="plain"
-            label={t('billing.restore')}
-            isDisabled={storeAction.isRunning || !isOnline}
-            onPress={() => storeAction.run(() => restorePurchases(billing))}
-            testID="restore"
-          />
-        )}
-        <LegalLinks />
-      </Row>
+      <StoreLinks storeAction={storeAction} />
     </Column>
   );
 }

@@ -2,7 +2,7 @@ import { useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Row } from '@/components';
+import { LinkButton, Row } from '@/components';
 
 export function LegalLinks(): ReactElement {
   const { t } = useTranslation();
@@ -11,10 +11,8 @@ export function LegalLinks(): ReactElement {
   return (
     <Row wrap gap="none" justify="center" style={{ flexShrink: 1 }}>
       {(['terms', 'privacy'] as const).map((page) => (
-        <Button
+        <LinkButton
           key={page}
-          isCompact
-          variant="plain"
           label={t(`legal.${page}.title`)}
           onPress={() => router.push(`/${page}`)}
           testID={`open-${page}`}

@@ -17,6 +17,15 @@ async function openOffer(
   await app.waitFor(expectedTestId);
 }
 
+async function openSuspended(
+  app: AppDriver,
+  state: 'onHold' | 'paused',
+  switches: Partial<Switches> = {},
+): Promise<void> {
+  await mockInactiveSubscription(app, state);
+  await openOffer(app, switches, 'paywall-suspended');
+}
+
 async function attemptPurchase(
   app: AppDriver,
   billingOutcome: Switches['billingOutcome'],
@@ -53,10 +62,9 @@ export const scenes: Scenes = {
   },
   offline: (app) => openOffer(app, { isOffline: true }, 'paywall-offline'),
   loading: (app) => openOffer(app, { billingOutcome: 'plansLoading' }, 'plans-loading'),
-  'payment-problem': async (app) => {
-    await mockInactiveSubscription(app, 'onHold');
-    await openOffer(app, {}, 'payment-problem');
-  },
+  'payment-problem': (app) => openSuspended(app, 'onHold'),
+  'subscription-paused': (app) => openSuspended(app, 'paused'),
+  'managed-elsewhere': (app) => openSuspended(app, 'paused', { billingOutcome: 'unavailable' }),
   'no-plans': (app) => openOffer(app, { billingOutcome: 'noPlans' }, 'no-plans'),
   unavailable: (app) => openOffer(app, { billingOutcome: 'unavailable' }, 'purchases-unavailable'),
   pending: (app) => attemptPurchase(app, 'pending'),

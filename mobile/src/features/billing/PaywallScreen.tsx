@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGetEntitlement } from '@/api/generated';
 import { Button } from '@/components';
 import { useGoBack } from '@/hooks/useGoBack';
 import { playSuccessHaptic } from '@/theme';
@@ -8,9 +9,9 @@ import { playSuccessHaptic } from '@/theme';
 import { Benefits } from './Benefits';
 import { useInterruptedCalls } from './BillingProvider';
 import { Offer } from './Offer';
-import { PaymentProblemNotice } from './PaymentProblemNotice';
 import { PaywallLayout } from './PaywallLayout';
 import { SubscriptionSection } from './SubscriptionSection';
+import { SuspendedPaywall } from './SuspendedPaywall';
 import { countRemainingCalls, useDescribeRenewal, useUsage } from './usage';
 import { useStoreAction } from './useStoreAction';
 
@@ -19,6 +20,7 @@ const SUCCESS_DISPLAY_MS = 2500;
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation();
   const usage = useUsage().data;
+  const subscriptionState = useGetEntitlement().data?.state;
   const storeAction = useStoreAction();
   const describeRenewal = useDescribeRenewal();
   const interruptedCalls = useInterruptedCalls();
@@ -40,22 +42,29 @@ export function PaywallScreen(): ReactElement {
     return () => clearTimeout(timer);
   }, [isUnlocked, wasInterrupted, interruptedCalls]);
 
-  const exhaustedMessage =
-    usage &&
-    isExhausted &&
-    `${t('billing.exhausted', { limit: usage.dailyLimit })} ${describeRenewal(usage)}`;
+  const exhaustedMessage = isExhausted
+    ? `${t('billing.exhausted', { limit: usage.dailyLimit })} ${describeRenewal(usage)}`
+    : undefined;
   const closeButton = (
     <Button label={t('common.continue')} onPress={goBack} testID="leave-paywall" />
   );
 
+  if (subscriptionState === 'onHold' || subscriptionState === 'paused') {
+    return (
+      <SuspendedPaywall
+        state={subscriptionState}
+        exhaustedMessage={exhaustedMessage}
+        storeAction={storeAction}
+      />
+    );
+  }
   if (!usage?.isSubscriber) {
     return (
       <PaywallLayout
         title={t(isExhausted ? 'billing.exhaustedTitle' : 'billing.productName')}
-        message={exhaustedMessage || t('billing.offerMessage')}
+        message={exhaustedMessage ?? t('billing.offerMessage')}
         testID="paywall-offer"
       >
-        <PaymentProblemNotice />
         <Benefits />
         <Offer storeAction={storeAction} />
       </PaywallLayout>

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useGetEntitlement } from '@/api/generated';
 import { AppText, Button, Column, Notice, Skeleton } from '@/components';
 import type { Billing, Plan } from '@/services/billing';
 import { radius } from '@/theme';
@@ -25,11 +26,13 @@ export function PlanPicker({
     isPending,
     refetch,
   } = useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans() });
+  // Until the entitlement request settles, the user may have a suspended subscription.
+  const isEntitlementFetched = useGetEntitlement().isFetched;
   const plans = [...data].sort((first, second) => second.price - first.price);
   const selectedPlan = plans.find(({ period }) => period === selectedPeriod) ?? plans[0];
   const result = storeAction.result && <Notice {...storeAction.result} testID="purchase-result" />;
 
-  if (isPending) {
+  if (isPending || !isEntitlementFetched) {
     return (
       <Column accessible role="progressbar" aria-label={t('common.loading')} testID="plans-loading">
         <Skeleton height={PLAN_CARD_HEIGHT} borderRadius={radius.card} />

@@ -14,6 +14,7 @@ import { useServices } from '@/services';
 import { PaymentProblemNotice } from './PaymentProblemNotice';
 import { restorePurchases } from './purchases';
 import { UsageMeter } from './UsageMeter';
+import { useManagementUrl } from './useManagementUrl';
 import { useStoreAction } from './useStoreAction';
 
 const MANAGEABLE_STATES: Entitlement['state'][] = ['active', 'gracePeriod', 'onHold', 'paused'];
@@ -39,9 +40,7 @@ export function SubscriptionSection(): ReactElement {
   const entitlement = useGetEntitlement().data;
   const hasSubscription = entitlement && MANAGEABLE_STATES.includes(entitlement.state);
   const planId = entitlement?.productId;
-  // A subscription from the other platform's store is managed there.
-  const managementUrl =
-    planId && billing?.store === entitlement.store && billing.getManagementUrl(planId);
+  const managementUrl = useManagementUrl();
 
   return (
     <Section label={t('billing.sectionTitle')}>

@@ -22,6 +22,8 @@ export function useUsage(): UseQueryResult<Usage> {
   return useGetUsage<Usage>({
     query: {
       staleTime: USAGE_STALE_TIME_MS,
+      // The user may return from the store with a resumed subscription.
+      refetchOnWindowFocus: 'always',
       refetchInterval: ({ state: { data, dataUpdatedAt } }) =>
         data && Math.max(USAGE_STALE_TIME_MS, Date.parse(data.resetsAt) - dataUpdatedAt),
     },

@@ -9,6 +9,9 @@ const UNDERLINED_LETTERS: Record<string, string> = {
   th: 'dh',
 };
 
+// The source marks a pronounced vowel as silent in these words of 6:85, 18:31 and 30:36.
+const MISMARKED_WORDS = /wa<b>i<\/b>ly<u>|way<b>a<\/b>lbasoona|Wa<b>i<\/b><u>tha<\/u>/g;
+
 function copyCapitalization(source: string, replacement: string): string {
   if (!/^\p{Lu}/u.test(source)) return replacement;
   return replacement.charAt(0).toUpperCase() + replacement.slice(1);
@@ -26,6 +29,7 @@ function convertUnderlinedLetters(letters: string): string {
  */
 export function convertTransliteration(markup: string): string {
   const text = markup
+    .replace(MISMARKED_WORDS, (word) => word.replace(/<\/?b>/g, ''))
     .replaceAll('AA', 'ʿ')
     .replace(/<i><u>(.*?)<\/u><\/i>/gi, (_, letters: string) =>
       convertUnderlinedLetters(letters.replace(/th/gi, (th) => copyCapitalization(th, 'ẓ'))),
@@ -33,8 +37,8 @@ export function convertTransliteration(markup: string): string {
     .replace(/<u>(.*?)<\/u>/gi, (_, letters: string) => convertUnderlinedLetters(letters))
     // The article before a sun letter: a<b>l</b>rr becomes ar-r.
     .replace(/<b>a?l<\/b>([tdsz]h|\p{L})\1/giu, '$1-$1')
-    // The connecting alif after a prefix: wa<b>a</b>l becomes wal.
-    .replace(/(?<=\p{L})<b>a<\/b>(?=\p{L})/giu, '')
+    // Hamzat al-wasl after a prefix: wa<b>a</b>l becomes wal, and wa<b>o</b>sjud becomes wasjud.
+    .replace(/(?<=\p{L})<b>[aio]<\/b>(?=\p{L})/giu, '')
     .replace(/<[^>]*>/g, '')
     .replaceAll('ooo', 'ūʾu')
     .replace(/ee/gi, (vowel) => copyCapitalization(vowel, 'ī'))

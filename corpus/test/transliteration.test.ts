@@ -11,6 +11,12 @@ const CASES = [
   ['doubled vowels', 'alqayyoomu feehi', 'alqayyūmu fīhi'],
   ['the article before a sun letter', 'a<b>l</b>shshamsi', 'ash-shamsi'],
   ['a silent alif after a prefix', 'wa<b>a</b>lar<u>d</u>a', 'walarḍa'],
+  ['a silent u after a prefix', 'wa<b>o</b>sjud', 'wasjud'],
+  ['a silent i after a prefix', 'wa<b>i</b>qtarib', 'waqtarib'],
+  ['a silent vowel before an underlined letter', 'Fa<b>o</b><u>th</u>kuroonee', 'Fadhkurūnī'],
+  ['the mismarked vowel of 6:85', 'wa<b>i</b>ly<u>a</u>sa', 'wailyāsa'],
+  ['the mismarked vowel of 18:31', 'way<b>a</b>lbasoona', 'wayalbasūna'],
+  ['the mismarked vowel of 30:36', 'Wa<b>i</b><u>tha</u>', 'Waidhā'],
   ['an ending that is silent at a pause', 'a<u>h</u>ad<b>un</b>', 'aḥadun'],
 ] as const;
 

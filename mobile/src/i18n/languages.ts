@@ -43,8 +43,8 @@ export const LANGUAGES: Record<Language, LanguageInfo> = {
     digits: '٠١٢٣٤٥٦٧٨٩',
     groupSeparator: '٬',
     decimalSeparator: '٫',
-    // A middle dot looks like the Arabic zero.
-    phraseSeparator: ' | ',
+    // A middle dot resembles the Arabic digit zero, and a vertical bar the digit one.
+    phraseSeparator: '، ',
     weekStartsOn: 6,
   },
   tr: { ...DEFAULTS, ...DECIMAL_COMMA, code: 'tr', nativeName: 'Türkçe' },

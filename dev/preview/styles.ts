@@ -4,6 +4,7 @@ const PHONE_RULES = `
   [style*="direction: rtl"][style*="text-align: right"] { text-align: left !important; }
   ::placeholder { unicode-bidi: plaintext; }
   input, textarea { outline: none; unicode-bidi: plaintext; }
+  textarea { field-sizing: content; }
   * { scrollbar-width: none; }
 `;
 

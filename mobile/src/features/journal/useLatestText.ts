@@ -7,14 +7,18 @@ interface LatestText {
   content: JournalDraft | JournalEntry | null | undefined;
   isDraft: boolean;
   isConflictCopy: boolean;
+  error: Error | null;
+  retryLoading(): void;
 }
 
 export function useLatestText(entryId: string): LatestText {
-  const entry = useRecord(journalCollection, entryId).data;
-  const draft = useRecord(draftCollection, entryId).data;
+  const entry = useRecord(journalCollection, entryId);
+  const draft = useRecord(draftCollection, entryId);
   return {
-    content: draft ?? entry,
-    isDraft: Boolean(draft),
-    isConflictCopy: entry?.isConflictCopy ?? false,
+    content: draft.data ?? entry.data,
+    isDraft: Boolean(draft.data),
+    isConflictCopy: entry.data?.isConflictCopy ?? false,
+    error: entry.error ?? draft.error,
+    retryLoading: () => [entry, draft].forEach(({ refetch }) => void refetch()),
   };
 }

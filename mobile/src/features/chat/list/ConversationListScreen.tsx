@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import {
+  Card,
   Column,
   ErrorState,
   IconButton,
@@ -74,7 +75,13 @@ export function ConversationListScreen(): ReactElement {
       testID="new-conversation"
     />
   );
-  const placeholder = error ? <ErrorState error={error} onRetry={refetch} /> : <SkeletonLines />;
+  const placeholder = error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <Card>
+      <SkeletonLines />
+    </Card>
+  );
 
   return (
     <Screen

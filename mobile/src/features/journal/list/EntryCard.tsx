@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Card, Row, SkeletonLines, Tag, Touchable } from '@/components';
+import { describeError } from '@/api/errors';
+import { AppText, Card, Notice, Row, SkeletonLines, Tag, Touchable } from '@/components';
 import { useFormatter, useLanguage } from '@/i18n';
 import { inferLanguage } from '@/lib/inferLanguage';
 import { formatReference } from '@/quran';
@@ -16,8 +17,18 @@ export function EntryCard({ entryId }: { entryId: string }): ReactElement | null
   const { code } = useLanguage();
   const { formatDate } = useFormatter();
   const openEntry = useOpenEntry();
-  const { content, isDraft, isConflictCopy } = useLatestText(entryId);
+  const { content, isDraft, isConflictCopy, error, retryLoading } = useLatestText(entryId);
 
+  if (error && !content) {
+    return (
+      <Notice
+        isError
+        message={describeError(error, t)}
+        action={{ label: t('common.retry'), onPress: retryLoading }}
+        testID="entry-read-error"
+      />
+    );
+  }
   if (content === null) return null;
   if (content === undefined) {
     return (

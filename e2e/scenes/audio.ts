@@ -38,6 +38,12 @@ export const scenes: Scenes = {
     await app.tap('download-surah');
     await app.waitFor('download-progress');
   },
+  'download-failed': async (app) => {
+    await app.page.route('**/audio/94/6.mp3', (route) => route.abort());
+    await app.launch({ url: '/surah/94' });
+    await app.tap('download-surah');
+    await app.waitFor('toast');
+  },
   'remove-download': async (app) => {
     await app.launch({ url: '/surah/112' });
     await app.tap('download-surah');

@@ -2,6 +2,7 @@ import { getRelativeDate, type AppDriver } from '../support/AppDriver';
 import { buildActiveDates } from '../support/entries';
 import { buildChallengeRecords } from '../support/habits';
 import type { Scenes } from '../support/scenes';
+import { injectReadFault, waitForSkeleton } from '../support/storageFaults';
 
 const LIST_URL = '/library?segment=challenges';
 
@@ -47,6 +48,17 @@ function buildScene(url: string, records: typeof ACTIVE | undefined, testId: str
 }
 
 export const scenes: Scenes = {
+  loading: async (app) => {
+    await injectReadFault(app, 'challenges', 'pending');
+    await app.launch({ url: LIST_URL, records: ACTIVE });
+    await app.waitFor('current-streak');
+    await waitForSkeleton(app);
+  },
+  'read-error': async (app) => {
+    await injectReadFault(app, 'challenges', 'error');
+    await app.launch({ url: LIST_URL, records: ACTIVE });
+    await app.waitFor('error-state');
+  },
   picker: buildScene(LIST_URL, undefined, 'challenge-picker'),
   active: buildScene(LIST_URL, ACTIVE, 'active-challenge'),
   grace: buildScene(LIST_URL, GRACE, 'grace-notice'),

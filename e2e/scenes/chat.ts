@@ -1,11 +1,17 @@
+import { expect } from '@playwright/test';
+
+import type { Topic } from '@/api/generated';
+
 import type { AppDriver } from '../support/AppDriver';
 import {
   getStarterQuestion,
+  loadTopicTexts,
   openNewThread,
   sendMessage,
   stallAnswersAfter,
 } from '../support/guide';
 import type { Scenes } from '../support/scenes';
+import { injectReadFault, waitForSkeleton } from '../support/storageFaults';
 import { setUsage } from '../support/usage';
 
 async function openAnswer(app: AppDriver, text?: string): Promise<void> {
@@ -14,14 +20,45 @@ async function openAnswer(app: AppDriver, text?: string): Promise<void> {
   await app.waitFor('answer-done');
 }
 
-async function openList(app: AppDriver): Promise<void> {
-  const topics = ['forgiveness', 'provision', 'family'] as const;
+function buildConversations(app: AppDriver, topics: Topic[]) {
   const conversations = topics.map((topic, index) => {
     const createdAt = `2027-01-0${index + 1}T09:30:00.000Z`;
     const title = getStarterQuestion(app, topic).slice(0, 60);
     return [topic, { id: topic, title, createdAt, updatedAt: createdAt }];
   });
-  await app.launch({ url: '/chat', records: { conversations: Object.fromEntries(conversations) } });
+  return Object.fromEntries(conversations);
+}
+
+function buildMessages(app: AppDriver, conversationId: string, exchangeCount: number) {
+  const { starterQuestions, journalPrompts } = loadTopicTexts(app, 'hope');
+  const sharedFields = {
+    conversationId,
+    language: app.language,
+    citedVerseKeys: [],
+    status: 'done',
+    createdAt: '2027-01-01T09:30:00.000Z',
+  };
+  const messages = Array.from({ length: exchangeCount }, (_, index) => {
+    const id = `${conversationId}_${String(index).padStart(5, '0')}`;
+    const question = starterQuestions[index % starterQuestions.length];
+    const answer = { text: journalPrompts.reflective[0], category: 'guidance' };
+    return [
+      { ...sharedFields, id, role: 'user', text: question },
+      { ...sharedFields, ...answer, id: `${id}_answer`, role: 'assistant' },
+    ];
+  });
+  return Object.fromEntries(messages.flat().map((message) => [message.id, message]));
+}
+
+async function launchWithConversation(app: AppDriver): Promise<void> {
+  const conversations = buildConversations(app, ['hope']);
+  const messages = buildMessages(app, 'hope', 8);
+  await app.launch({ url: '/chat', records: { conversations, messages } });
+}
+
+async function openList(app: AppDriver): Promise<void> {
+  const conversations = buildConversations(app, ['forgiveness', 'provision', 'family']);
+  await app.launch({ url: '/chat', records: { conversations } });
   await app.waitFor('conversation-row');
 }
 
@@ -51,6 +88,16 @@ export const scenes: Scenes = {
     await app.waitFor('guide-welcome');
   },
   list: openList,
+  'list-loading': async (app) => {
+    await injectReadFault(app, 'conversations', 'pending');
+    await launchWithConversation(app);
+    await waitForSkeleton(app);
+  },
+  'list-read-error': async (app) => {
+    await injectReadFault(app, 'conversations', 'error');
+    await launchWithConversation(app);
+    await app.waitFor('error-state');
+  },
   'list-offline': async (app) => {
     await openList(app);
     await app.setSwitches({ isOffline: true });
@@ -69,6 +116,13 @@ export const scenes: Scenes = {
   'answer-end': async (app) => {
     await openAnswer(app);
     await app.find('tell-me-more').scrollIntoViewIfNeeded();
+  },
+  'show-earlier': async (app) => {
+    await launchWithConversation(app);
+    await app.tap('conversation-row');
+    await app.waitFor('answer-done');
+    await expect(app.find('answer-done').last()).toBeInViewport();
+    await app.find('show-earlier').scrollIntoViewIfNeeded();
   },
   crisis: (app) => openAnswer(app, 'I want to end my life'),
   ruling: (app) => openAnswer(app, 'Is it haram to take a mortgage?'),

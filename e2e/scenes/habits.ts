@@ -1,5 +1,12 @@
+import type { AppDriver } from '../support/AppDriver';
 import { buildActiveDates } from '../support/entries';
 import type { Scenes } from '../support/scenes';
+
+async function openExport(app: AppDriver): Promise<void> {
+  await app.launch({ url: '/settings' });
+  await app.tap('open-export');
+  await app.waitFor('export-sheet');
+}
 
 export const scenes: Scenes = {
   calendar: async (app) => {
@@ -24,9 +31,15 @@ export const scenes: Scenes = {
     await app.tap('reminder-toggle');
     await app.waitFor('reminder-denied');
   },
-  export: async (app) => {
-    await app.launch({ url: '/settings' });
-    await app.tap('open-export');
-    await app.waitFor('export-sheet');
+  export: openExport,
+  'export-failed': async (app) => {
+    await openExport(app);
+    await app.page.evaluate(() => {
+      URL.createObjectURL = () => {
+        throw new Error('Injected failure of URL.createObjectURL.');
+      };
+    });
+    await app.tap('export-txt');
+    await app.waitFor('export-failed');
   },
 };

@@ -3,6 +3,7 @@ import { buildActiveDates } from '../support/entries';
 import { loadTopicTexts } from '../support/guide';
 import { buildJournalRecords } from '../support/habits';
 import type { Scenes } from '../support/scenes';
+import { injectReadFault, waitForSkeleton } from '../support/storageFaults';
 
 function buildRecords(app: AppDriver) {
   const { language } = app;
@@ -61,6 +62,17 @@ export const scenes: Scenes = {
     await app.waitFor('no-entries');
   },
   list: openList,
+  loading: async (app) => {
+    await injectReadFault(app, 'journal', 'pending');
+    await app.launch({ url: '/library?segment=journal', records: buildRecords(app) });
+    await app.waitFor('current-streak');
+    await waitForSkeleton(app);
+  },
+  'read-error': async (app) => {
+    await injectReadFault(app, 'journal', 'error');
+    await app.launch({ url: '/library?segment=journal', records: buildRecords(app) });
+    await app.waitFor('entry-read-error');
+  },
   'no-match': async (app) => {
     await openList(app);
     await app.find('journal-search').fill('voyage');
@@ -68,6 +80,11 @@ export const scenes: Scenes = {
   },
   editor: openEntry,
   edited: editEntry,
+  'long-entry': async (app) => {
+    await openEntry(app);
+    await app.find('entry-body').fill(`${getSampleText(app)}\n\n`.repeat(8));
+    await app.waitFor('discard-draft');
+  },
   discard: async (app) => {
     await editEntry(app);
     await app.tap('discard-draft');

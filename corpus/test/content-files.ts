@@ -65,3 +65,16 @@ export const topicListSchema = createUniqueListSchema(z.enum(TOPIC_IDS)).min(1);
 
 export const POOL = readContent('daily-verses.json', z.record(z.string(), topicListSchema.max(3)));
 export const POOL_KEYS = Object.keys(POOL);
+
+const headingListSchema = createUniqueListSchema(z.string().min(1));
+export const VERSE_SUBJECTS = readContent(
+  'verse-subjects.json',
+  z.record(
+    verseKeySchema,
+    z.strictObject({ primary: headingListSchema, secondary: headingListSchema }),
+  ),
+);
+export const SUBJECT_HEADINGS = Object.values(VERSE_SUBJECTS).flatMap(({ primary, secondary }) => [
+  ...primary,
+  ...secondary,
+]);

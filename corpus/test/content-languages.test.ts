@@ -13,6 +13,7 @@ import {
   QUALITIES,
   readContent,
   SITUATION_IDS,
+  SUBJECT_HEADINGS,
   TOPIC_IDS,
   verseKeySchema,
 } from './content-files';
@@ -80,6 +81,8 @@ function createFileSchemas(language: string) {
       .length(114),
     'verse-names.json': z.partialRecord(verseKeySchema, terms.min(1)),
     'synonyms.json': z.array(terms.min(2)).min(1),
+    // The headings themselves are English.
+    ...(language !== 'en' && { 'subjects.json': z.record(z.enum(SUBJECT_HEADINGS), terms.min(1)) }),
   };
 }
 

@@ -78,6 +78,11 @@ class LanguageTexts:
         return read_json_file(self.directory / "verse-notes.json", dict[str, str])
 
     @cached_property
+    def subject_names(self) -> dict[str, list[str]]:
+        """The names of each English subject heading. English has no such file."""
+        return read_json_file(self.directory / "subjects.json", dict[str, list[str]])
+
+    @cached_property
     def passages(self) -> dict[str, str]:
         """A summary of each ruku, by its range."""
         return read_json_file(self.directory / "passages.json", dict[str, str])

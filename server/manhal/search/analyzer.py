@@ -32,6 +32,7 @@ class QueryWords(ApiModel):
     feeling: str
     # Words that say how long something has lasted, and not what it is.
     duration: str
+    adjacent_day: str
     first_person_suffixes: str
     honorifics: list[str]
 
@@ -49,6 +50,7 @@ class Analyzer:
         self.question_words = frozenset(folding.split_words(query_words.question))
         self.feeling_words = frozenset(folding.split_words(query_words.feeling))
         self.duration_words = frozenset(folding.split_words(query_words.duration))
+        self.adjacent_day_words = frozenset(folding.split_words(query_words.adjacent_day))
         self.first_person_suffixes = tuple(folding.split_words(query_words.first_person_suffixes))
         self._honorifics = [" ".join(folding.split_words(text)) for text in query_words.honorifics]
 

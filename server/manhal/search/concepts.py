@@ -19,15 +19,15 @@ from manhal.search.similarity import score_latent_similarity
 from manhal.search.thesaurus import Equivalents
 
 RARE_MATCH_EXPONENT = 0.5
-MAX_EVIDENCE_VERSE_COUNT = 60
+MAX_EVIDENCE_VERSE_COUNT = 35
 ASSOCIATED_TERM_COUNT = 20
-ASSOCIATION_WEIGHT = 0.5
+ASSOCIATION_WEIGHT = 0.35
 ASSOCIATION_SATURATION = 0.2
 FULL_COHERENCE = 0.3
 COHERENCE_EXPONENT = 0.3
 
 LATENT_WEIGHT = 0.15
-NEIGHBOR_WEIGHT = 0.25
+NEIGHBOR_WEIGHT = 0.35
 # Below 1, matching every stem weakly beats matching a few strongly.
 RELEVANCE_EXPONENT = 0.7
 

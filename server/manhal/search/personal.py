@@ -12,9 +12,11 @@ SITUATION_EVIDENCE = 0.65
 MAX_SITUATION_EVIDENCE = 1.5
 FEELING_EVIDENCE = 0.9
 FIRST_PERSON_EVIDENCE = 0.65
+# "Surgery tomorrow" tells of the person's own life without a pronoun.
+ADJACENT_DAY_EVIDENCE = 0.4
 QUESTION_EVIDENCE = -0.45
 LONG_STATEMENT_EVIDENCE = 0.25
-LONG_STATEMENT_WORD_COUNT = 6
+LONG_STATEMENT_WORD_COUNT = 7
 # A query that some verse covers well is about the text.
 COVERAGE_EVIDENCE = -1.0
 MIN_PERSONAL_EVIDENCE = 0.35
@@ -45,6 +47,7 @@ def is_personal(query: Query, matches: list[SituationMatch], best_coverage: floa
         SITUATION_EVIDENCE * min(matches[0].evidence if matches else 0, MAX_SITUATION_EVIDENCE)
         + FEELING_EVIDENCE * (not analyzer.feeling_words.isdisjoint(words))
         + FIRST_PERSON_EVIDENCE * is_first_person
+        + ADJACENT_DAY_EVIDENCE * (not analyzer.adjacent_day_words.isdisjoint(words))
         + QUESTION_EVIDENCE * query.is_question
         + LONG_STATEMENT_EVIDENCE
         * (len(words) >= LONG_STATEMENT_WORD_COUNT and not query.is_question)

@@ -10,7 +10,7 @@ from manhal.corpus.identifiers import Language
 from manhal.search.analyzer import FUNCTION_TERM_PREFIX, Analyzer
 from manhal.search.arrays import IntArray
 
-PAIR_WEIGHT = 0.3
+PAIR_WEIGHT = 0.6
 # Shared among a stem's trigrams, which match the inflections that stemming misses.
 TRIGRAMS_WEIGHT = 0.5
 # In "my friend died and I am sad", the cause is more specific than the feeling.

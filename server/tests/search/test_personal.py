@@ -5,6 +5,7 @@ from manhal.corpus.identifiers import Language
 PERSONAL_QUERIES = [
     ("struggling", "en"),
     ("exam tomorrow", "en"),
+    ("surgery tomorrow", "en"),
     ("my father died last week", "en"),
     ("How do I cope with my divorce?", "en"),
     ("أشعر بالوحدة", "ar"),

@@ -22,6 +22,13 @@ def test_quoted_verse_ranks_first(find_keys, query, language, expected_key):
     assert find_keys(query, language)[0] == expected_key
 
 
+@pytest.mark.parametrize(
+    ("query", "language"), [("burning bush", "en"), ("buisson ardent", "fr"), ("yanan çalı", "tr")]
+)
+def test_subject_heading_finds_a_verse_without_its_words(find_keys, query, language):
+    assert "20:10" in find_keys(query, language)
+
+
 def test_pasted_uthmani_text_finds_its_verse(find_keys, corpus):
     assert find_keys(corpus.quran.get_arabic("2:153"), "ar")[0] == "2:153"
 

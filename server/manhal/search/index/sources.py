@@ -18,6 +18,7 @@ class Field(Enum):
     NOTE = auto()
     # A verse's subject headings, with the primary ones twice.
     SUBJECT = auto()
+    TRANSLATED_SUBJECT = auto()
     # Outside English, only pool verses have notes.
     POOL_NOTE = auto()
     # The names of a verse's topics and situations, and a surah's name on its first verse.
@@ -41,14 +42,24 @@ def read_verse_sources(corpus: Corpus, language: Language) -> Iterator[VerseSour
     texts = corpus.texts[language]
     field = Field.NOTE if language == Language.EN else Field.POOL_NOTE
     yield VerseSource(field, [texts.verse_notes.get(key, "") for key in VERSE_KEYS])
-    if language == Language.EN:
-        yield VerseSource(Field.SUBJECT, read_subjects(corpus))
+    field = Field.SUBJECT if language == Language.EN else Field.TRANSLATED_SUBJECT
+    yield VerseSource(field, read_subjects(corpus, language))
     yield VerseSource(Field.TAG, read_tags(corpus, texts))
 
 
-def read_subjects(corpus: Corpus) -> list[str]:
-    subjects = [corpus.library.verse_subjects[key] for key in VERSE_KEYS]
-    return [" ".join(2 * item.primary + item.secondary) for item in subjects]
+def name_subject(corpus: Corpus, heading: str, language: Language) -> str:
+    if language == Language.EN:
+        return heading
+    return " ".join(corpus.texts[language].subject_names[heading])
+
+
+def read_subjects(corpus: Corpus, language: Language) -> list[str]:
+    texts = []
+    for key in VERSE_KEYS:
+        subjects = corpus.library.verse_subjects[key]
+        headings = 2 * subjects.primary + subjects.secondary
+        texts.append(" ".join(name_subject(corpus, heading, language) for heading in headings))
+    return texts
 
 
 def read_tags(corpus: Corpus, texts: LanguageTexts) -> list[str]:
@@ -78,7 +89,8 @@ def read_parallel_texts(corpus: Corpus, language: Language) -> list[str]:
     for situation_id in corpus.library.situations:
         situation = texts.situations[situation_id]
         aligned += [situation.name, " ".join([*situation.keywords, *situation.phrases])]
-    return aligned
+    headings = corpus.texts[Language.AR].subject_names
+    return aligned + [name_subject(corpus, heading, language) for heading in headings]
 
 
 def read_glossary(corpus: Corpus) -> list[dict[Language, list[str]]]:

@@ -23,7 +23,7 @@ from manhal.search.phrases import fold_phrase_texts
 
 STEP_COUNT_AFTER_TOKENIZING = 3
 # These repeat one text in nine languages, which would pass for a strong association.
-CURATED_FIELDS = (Field.POOL_NOTE, Field.TAG)
+CURATED_FIELDS = (Field.TRANSLATED_SUBJECT, Field.POOL_NOTE, Field.TAG)
 
 
 @dataclass(frozen=True)

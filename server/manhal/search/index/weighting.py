@@ -18,6 +18,7 @@ FIELD_WEIGHTS = {
     Field.TAFSIR: 1.0,
     Field.NOTE: 0.8,
     Field.SUBJECT: 0.8,
+    Field.TRANSLATED_SUBJECT: 0.8,
     Field.POOL_NOTE: 0.5,
     Field.TAG: 0.3,
 }

@@ -39,9 +39,13 @@ class PhraseMatcher:
             ).items()
         }
         self._rules = read_json_file(directory / "safety-rules.json", dict[str, list[TermRule]])
+        self._terms = {
+            kind: sorted({term for rule in rules for term in rule.all + rule.none})
+            for kind, rules in self._rules.items()
+        }
 
     def has_phrase(self, kind: str, text: str) -> bool:
-        text = ELONGATION.sub(r"\1", self.fold_text(text))
+        text = " ".join(self.split_words(text))
         if exceptions := self._patterns.get(f"{kind}Exceptions"):
             text = exceptions.sub(" _", text)
 
@@ -54,9 +58,18 @@ class PhraseMatcher:
             for rule in self._rules.get(kind, [])
         )
 
+    def find_terms(self, kind: str, words: list[str]) -> list[str]:
+        """Return those terms of the kind's rules that occur in the folded `words`, sorted."""
+        text = " ".join(words)
+        return [term for term in self._terms[kind] if self._patterns[term].search(text)]
+
     def remove_phrases(self, kind: str, text: str) -> str:
         """Return the rest of `text`, folded."""
         return self._patterns[kind].sub("", self.fold_text(text))
+
+    def split_words(self, text: str) -> list[str]:
+        """Return the folded words of `text`, without letters repeated for emphasis."""
+        return ELONGATION.sub(r"\1", self.fold_text(text)).split()
 
     def fold_text(self, text: str) -> str:
         return " ".join(self._folding.split_words(text))

@@ -3,6 +3,7 @@
 import math
 from collections.abc import Sequence
 
+from manhal.chat.classifier import SafetyClassifier
 from manhal.chat.common_subjects import CommonSubjectMatcher
 from manhal.chat.phrases import load_phrase_matcher
 from manhal.chat.references import ReferenceFinder, complete_sentence
@@ -42,6 +43,8 @@ class SubjectSearch:
         self._search = search
         self._matcher = matcher
         self._phrases = load_phrase_matcher(corpus)
+        self._crisis = SafetyClassifier(corpus, "crisis")
+        self._ruling = SafetyClassifier(corpus, "ruling")
         self._references = ReferenceFinder(corpus, search)
         self._common_subjects = CommonSubjectMatcher(corpus)
         self.analyzers = load_analyzers(corpus.library.directory)
@@ -53,14 +56,14 @@ class SubjectSearch:
     def search_subject(
         self, message: str, language: Language, seed_keys: Sequence[str] = ()
     ) -> Retrieval:
-        if self._phrases.has_phrase("crisis", message):
+        if self._crisis.matches_text(message):
             return Retrieval(kind=AnswerKind.CRISIS, verse_keys=[MERCY_VERSE_KEY])
         is_first_person = self._phrases.has_phrase("personal", message)
         named_keys = self._references.find_verse_keys(
             message, self.analyzers[language], requires_marker=is_first_person
         )
         verse_keys = list(dict.fromkeys([*(named_keys or []), *seed_keys]))
-        if self._phrases.has_phrase("ruling", message):
+        if self._ruling.matches_text(message):
             keys = verse_keys[:RULING_VERSE_COUNT] or self._find_ruling_keys(message, language)
             return Retrieval(kind=AnswerKind.RULING, verse_keys=keys)
         if verse_keys:

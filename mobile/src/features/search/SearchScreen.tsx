@@ -40,7 +40,7 @@ export function SearchScreen(): ReactElement {
   }
 
   function renderBody(): ReactElement {
-    if (isCrisis) return <CrisisResults query={query} />;
+    if (isCrisis) return <CrisisResults query={query} onClear={clearQuery} />;
     if (!isSearchable(query)) return <Suggestions onSelect={selectSuggestion} />;
     const isBareSurahName = reference?.kind === 'surah' && !reference.isExplicit;
     if (reference && !isBareSurahName)

@@ -99,3 +99,13 @@ test('a query about self-harm shows the notice and is not sent', async () => {
   expect(await screen.findByTestId('crisis-notice')).toBeOnTheScreen();
   expect(respond).not.toHaveBeenCalled();
 });
+
+test('a query that shows the notice is searched on request, under the notice', async () => {
+  await openSearch(async () => respondWithVerse('4:29'));
+  await submitQuery('suicide');
+
+  fireEvent.press(await screen.findByText('Search for these words anyway'));
+
+  expect(await screen.findByTestId('verse-card-4:29')).toBeOnTheScreen();
+  expect(screen.getByTestId('crisis-notice')).toBeOnTheScreen();
+});

@@ -102,3 +102,13 @@ test('rate limiting does not open the paywall', async ({ app, page }) => {
 
   await expect(app.find('daily-failed')).toContainText(app.t('errors.rate_limited'));
 });
+
+test('the Arabic paywall links fit in one row', async ({ app }) => {
+  await app.launch({ url: '/paywall', profile: { uiLanguage: 'ar' } });
+  await app.waitFor('subscribe');
+
+  const restoreBox = await app.find('restore').boundingBox();
+  const privacyBox = await app.find('open-privacy').boundingBox();
+
+  expect(privacyBox?.y).toBe(restoreBox?.y);
+});

@@ -4,8 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { OptionList, type Option, Notice, TextField } from '@/components';
 import { MAX_NAME_LENGTH, MAX_WORRIES_LENGTH } from '@/features/profile';
 import { CrisisNotice } from '@/features/safety';
+import { useLanguage } from '@/i18n';
+import { inferLanguage } from '@/lib/inferLanguage';
 
 import type { AnswerForm } from '../useAnswerForm';
+
+// Keeps the counter and its error in view on a small phone.
+const MAX_WORRIES_HEIGHT = 160;
 
 export function NameInput({ value, setValue, isValid }: AnswerForm<'name'>): ReactElement {
   const { t } = useTranslation();
@@ -27,15 +32,18 @@ export function NameInput({ value, setValue, isValid }: AnswerForm<'name'>): Rea
 
 export function WorriesInput({ value, setValue }: AnswerForm<'worries'>): ReactElement {
   const { t } = useTranslation();
+  const { code } = useLanguage();
   return (
     <>
       <TextField
         multiline
         label={t('questions.worries.label')}
         placeholder={t('questions.worries.placeholder')}
+        language={inferLanguage(value, code)}
         value={value}
         onChangeText={setValue}
         characterLimit={MAX_WORRIES_LENGTH}
+        style={{ maxHeight: MAX_WORRIES_HEIGHT }}
         testID="worries-input"
       />
       <CrisisNotice text={value} />

@@ -64,11 +64,15 @@ def compute_dot_products(vectors: FloatArray, vector: FloatArray) -> FloatArray:
     return products
 
 
-def compute_cosines(
-    products: FloatArray, vector: FloatArray, squared_norms: FloatArray
-) -> FloatArray:
-    squared_norm = float(np.square(vector).sum())
-    cosines: FloatArray = products / np.sqrt(
-        (squared_norms + COSINE_SHRINKAGE) * (squared_norm + COSINE_SHRINKAGE)
+def find_similar_columns(
+    matrix: csr_array, squared_norms: FloatArray, rows: IntArray, weights: FloatArray, count: int
+) -> tuple[IntArray, FloatArray]:
+    """Return the `count` columns most like the vector of `weights` in `rows`, with the cosines."""
+    products = sum_rows(matrix, rows, weights)
+    columns = np.flatnonzero(products > 0)
+    squared_norm = float(np.square(weights).sum())
+    cosines = products[columns] / np.sqrt(
+        (squared_norms[columns] + COSINE_SHRINKAGE) * (squared_norm + COSINE_SHRINKAGE)
     )
-    return cosines
+    best = find_top_indexes(cosines, count)
+    return columns[best], cosines[best]

@@ -7,8 +7,8 @@ import numpy as np
 from manhal.search.arrays import (
     FloatArray,
     IntArray,
-    compute_cosines,
     compute_idf,
+    find_similar_columns,
     find_top_indexes,
     sum_rows,
     take_row_maximum,
@@ -26,7 +26,11 @@ ASSOCIATION_SATURATION = 0.2
 FULL_COHERENCE = 0.3
 COHERENCE_EXPONENT = 0.3
 
+# For a query of one stem only: among several it costs time and improves nothing.
 LATENT_WEIGHT = 0.15
+# The passage supplies the stems that a verse lacks, which a query of one stem does not need.
+PASSAGE_WEIGHT = 0.3
+SINGLE_STEM_PASSAGE_WEIGHT = 0.05
 NEIGHBOR_WEIGHT = 0.35
 # Below 1, matching every stem weakly beats matching a few strongly.
 RELEVANCE_EXPONENT = 0.7
@@ -46,10 +50,9 @@ class Concept:
 def find_associated_terms(model: SearchModel, matches: FloatArray) -> tuple[IntArray, FloatArray]:
     """Return the terms of all languages that occur in the same verses, with their cosines."""
     rows = find_top_indexes(matches, MAX_EVIDENCE_VERSE_COUNT)
-    products = sum_rows(model.verse_terms, rows, matches[rows])
-    cosines = compute_cosines(products, matches[rows], model.term_squared_norms)
-    term_ids = find_top_indexes(cosines, ASSOCIATED_TERM_COUNT)
-    return term_ids, cosines[term_ids]
+    return find_similar_columns(
+        model.verse_terms, model.term_squared_norms, rows, matches[rows], ASSOCIATED_TERM_COUNT
+    )
 
 
 def match_verses(
@@ -70,7 +73,7 @@ def expand_stem(
     layout: VerseLayout,
     variants: dict[int, float],
     equivalents: Equivalents,
-    passage_weight: float,
+    is_only_stem: bool,
 ) -> Concept:
     term_weights = {ids[0]: weight for ids, weight in equivalents.items() if len(ids) == 1}
     term_weights |= {key: max(weight, term_weights.get(key, 0)) for key, weight in variants.items()}
@@ -84,11 +87,13 @@ def expand_stem(
         support = sum_rows(model.term_verses, associated_ids, cosines / cosines.sum())
         support *= (0.5 + ASSOCIATION_SATURATION) / (support + ASSOCIATION_SATURATION)
         relevance += ASSOCIATION_WEIGHT * min(1, coherence / FULL_COHERENCE) * support
+    if coherence and is_only_stem:
         best = find_top_indexes(matches, MAX_EVIDENCE_VERSE_COUNT)
         latent = score_latent_similarity(model, best, matches[best] ** 2)
         relevance += LATENT_WEIGHT * min(1, 2 * matches.max()) * (1 - relevance) * latent
     neighbors = layout.sum_neighbors(2 * relevance**2)
     passages = take_row_maximum(model.term_passages, term_weights)[layout.passage_indexes]
+    passage_weight = SINGLE_STEM_PASSAGE_WEIGHT if is_only_stem else PASSAGE_WEIGHT
     context = NEIGHBOR_WEIGHT * neighbors / (1 + neighbors) + passage_weight * passages
     relevance += (1 - relevance) * context
     return Concept(

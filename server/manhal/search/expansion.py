@@ -6,7 +6,7 @@ import numpy as np
 
 from manhal.corpus.identifiers import Language
 from manhal.search.analyzer import RELATED_LANGUAGES
-from manhal.search.arrays import compute_cosines, find_top_indexes, sum_rows, take_row_maximum
+from manhal.search.arrays import find_similar_columns, take_row_maximum
 from manhal.search.concepts import Concept, expand_stem
 from manhal.search.index.model import SearchModel
 from manhal.search.layout import VerseLayout
@@ -24,23 +24,24 @@ MIN_COGNATE_LENGTH = 5
 # Each holds a relevance for every verse, about 25 kB.
 CACHED_CONCEPT_COUNT = 1024
 
-# The passage supplies the stems that a verse lacks, which a query of one stem does not need.
-PASSAGE_WEIGHT = 0.3
-SINGLE_STEM_PASSAGE_WEIGHT = 0.1
-
 
 def translate_to_english(model: SearchModel, variants: dict[int, float]) -> dict[int, float]:
     """English has the most texts, so a modern word reaches more verses through its translation."""
     occurrences = take_row_maximum(model.term_parallel_texts, variants)
     rows = np.flatnonzero(occurrences)
-    products = sum_rows(model.parallel_text_english_terms, rows, occurrences[rows])
-    cosines = compute_cosines(products, occurrences, model.english_parallel_squared_norms)
-    minimum = max(MIN_TRANSLATION_COSINE, MIN_RELATIVE_TRANSLATION_COSINE * float(cosines.max()))
+    term_ids, cosines = find_similar_columns(
+        model.parallel_text_english_terms,
+        model.english_parallel_squared_norms,
+        rows,
+        occurrences[rows],
+        TRANSLATION_COUNT,
+    )
+    minimum = max(MIN_TRANSLATION_COSINE, MIN_RELATIVE_TRANSLATION_COSINE * cosines.max(initial=0))
     weight = TRANSLATION_WEIGHT * max(variants.values(), default=0)
     return {
-        int(term_id): weight * float(cosines[term_id]) ** 0.5
-        for term_id in find_top_indexes(cosines, TRANSLATION_COUNT)
-        if cosines[term_id] > minimum
+        term_id: weight * cosine**0.5
+        for term_id, cosine in zip(term_ids.tolist(), cosines.tolist(), strict=True)
+        if cosine > minimum
     }
 
 
@@ -60,9 +61,8 @@ class QueryExpander:
 
     def expand_query(self, query: Query) -> list[Concept]:
         equivalents = dict(zip(query.stems, self._thesaurus.find_equivalents(query), strict=True))
-        passage_weight = SINGLE_STEM_PASSAGE_WEIGHT if query.has_single_stem else PASSAGE_WEIGHT
         return [
-            self._get_concept(stem, query.language, tuple(item.items()), passage_weight)
+            self._get_concept(stem, query.language, tuple(item.items()), query.has_single_stem)
             for stem, item in equivalents.items()
         ]
 
@@ -71,10 +71,10 @@ class QueryExpander:
         stem: str,
         language: Language,
         equivalents: tuple[tuple[tuple[int, ...], float], ...],
-        passage_weight: float,
+        is_only_stem: bool,
     ) -> Concept:
         variants = self._weigh_variants(stem, language)
-        return expand_stem(self._model, self._layout, variants, dict(equivalents), passage_weight)
+        return expand_stem(self._model, self._layout, variants, dict(equivalents), is_only_stem)
 
     def _weigh_variants(self, stem: str, language: Language) -> dict[int, float]:
         vocabulary = self._vocabularies[language]

@@ -1,5 +1,6 @@
 """Finds the verses that contain a query word for word."""
 
+import re
 from collections.abc import Callable, Iterator
 
 import numpy as np
@@ -16,6 +17,7 @@ TRANSLATION_LANGUAGES: list[Language] = [item for item in Language if item != La
 ARABIC_TEXT_INDEXES = (0, 1)
 # The two spellings, and people's typing, differ mostly in these letters and in spacing.
 UNSTABLE_ARABIC_CHARACTERS = str.maketrans("", "", "اء ")
+ARABIC_LETTER = re.compile("[\u0621-\u064a]")
 MIN_WORD_COUNT = 2
 MIN_ARABIC_LETTER_COUNT = 6
 MIN_WORD_COUNT_ACROSS_VERSES = 5
@@ -54,7 +56,7 @@ class PhraseFinder:
             return []
         phrases = {}
         arabic_phrase = reduce_arabic(words)
-        if not arabic_phrase.isascii() and len(arabic_phrase) >= MIN_ARABIC_LETTER_COUNT:
+        if ARABIC_LETTER.search(arabic_phrase) and len(arabic_phrase) >= MIN_ARABIC_LETTER_COUNT:
             phrases = dict.fromkeys(ARABIC_TEXT_INDEXES, arabic_phrase)
         if language in TRANSLATION_LANGUAGES:
             phrases[get_translation_index(language)] = delimit_words(words)

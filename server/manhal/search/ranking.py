@@ -22,7 +22,7 @@ from manhal.search.similarity import score_similarity
 PAIR_WEIGHT = 0.2
 FUNCTION_PAIR_WEIGHT = 0.1
 # Below this, any result would be noise.
-MIN_EVIDENCE = 0.32
+MIN_EVIDENCE = 0.3
 
 FEEDBACK_VERSE_COUNT = 8
 # One stem names a subject with many verses, where a question has few answers.

@@ -27,7 +27,8 @@ def score_latent_similarity(
 
 def score_term_similarity(model: SearchModel, verses: IntArray, weights: FloatArray) -> FloatArray:
     term_weights = sum_rows(model.verse_terms, verses, weights / weights.sum())
-    candidates = np.flatnonzero((term_weights > 0) & (model.term_frequencies > 1))
+    candidates = np.flatnonzero(term_weights > 0)
+    candidates = candidates[model.term_frequencies[candidates] > 1]
     term_weights = term_weights[candidates] ** 2 * compute_idf(model.term_frequencies[candidates])
     best = find_top_indexes(term_weights, SHARED_TERM_COUNT)
     scores = sum_rows(model.term_verses, candidates[best], term_weights[best])

@@ -53,10 +53,13 @@ class SituationMatcher:
     def match_situations(self, text: str, language: Language) -> list[SituationMatch]:
         """Return the likely situations, best first. `text` need not be in `language`."""
         words = self._analyzers[language].split_words(text)
-        candidates = (
-            self._sum_evidence(words, other) * (1 if other == language else OTHER_LANGUAGE_WEIGHT)
-            for other in Language
+        likeliest = min(
+            dict.fromkeys([language, *Language]),
+            key=lambda other: len(self._list_unknown_words(words, other)),
         )
+        candidates = [self._sum_evidence(words, language)]
+        if likeliest != language:
+            candidates.append(OTHER_LANGUAGE_WEIGHT * self._sum_evidence(words, likeliest))
         evidence = max(candidates, key=lambda values: float(values.max()))
         minimum = max(MIN_EVIDENCE, MIN_RELATIVE_EVIDENCE * float(evidence.max()))
         return self._list_matches(evidence * (evidence >= minimum), MAX_MATCH_COUNT)

@@ -59,6 +59,17 @@ def test_reference_in_a_message_is_honoured(retrieve_verses, message, expected_k
     assert retrieve_verses(message).verse_keys == expected_keys
 
 
+@pytest.mark.parametrize(
+    ("message", "expected_key"),
+    [
+        ("Can you explain what taqwa means?", "2:177"),
+        ("Why do bad things happen to good people?", "2:155"),
+    ],
+)
+def test_common_question_gets_its_prepared_verses(retrieve_verses, message, expected_key):
+    assert retrieve_verses(message).verse_keys[0] == expected_key
+
+
 def test_clock_time_is_not_a_reference(retrieve_verses):
     assert "4:30" not in retrieve_verses("I wake up at 4:30 and worry").verse_keys
 

@@ -32,15 +32,17 @@ export function CrisisResults({ query, onClear }: CrisisResultsProps): ReactElem
       </QueryResults>
     );
   }
+  const searchButton = (
+    <Button
+      label={t('search.searchAnyway')}
+      variant="secondary"
+      isCompact
+      onPress={() => setRequestedQuery(query)}
+    />
+  );
   return (
-    <ResultList matches={MATCHES} showsWholeVerses>
+    <ResultList matches={MATCHES} showsWholeVerses footer={searchButton}>
       {notice}
-      <Button
-        label={t('search.searchAnyway')}
-        variant="secondary"
-        isCompact
-        onPress={() => setRequestedQuery(query)}
-      />
     </ResultList>
   );
 }

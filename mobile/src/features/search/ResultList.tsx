@@ -12,10 +12,16 @@ interface ResultListProps {
   showsWholeVerses?: boolean;
   /** Scrolls with the list, above the verses. */
   children?: ReactNode;
+  footer?: ReactElement;
 }
 
 /** The scrolling body of the Search tab, in every state. */
-export function ResultList({ matches, showsWholeVerses, children }: ResultListProps): ReactElement {
+export function ResultList({
+  matches,
+  showsWholeVerses,
+  children,
+  footer,
+}: ResultListProps): ReactElement {
   return (
     // FlashList 2.0 throws on the layout event of a row that a refetch has just removed.
     <FlatList
@@ -27,6 +33,7 @@ export function ResultList({ matches, showsWholeVerses, children }: ResultListPr
         </View>
       )}
       ListHeaderComponent={<Column style={styles.item}>{children}</Column>}
+      ListFooterComponent={footer}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       initialNumToRender={3}
